@@ -1,0 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+/** `app` holds what users write; `catalog` holds imported government and listing data. */
+export type DatabaseName = 'app' | 'catalog';
+
+export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
+
+/** Opens `<name>.sqlite` in `dataDirectory`, creating it if absent, and applies its migrations. */
+export function openDatabase(dataDirectory: string, name: DatabaseName): Database {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(join(dataDirectory, `${name}.sqlite`));
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('foreign_keys = ON');
+
+  const database = drizzle(connection);
+  migrate(database, {
+    migrationsFolder: fileURLToPath(new URL(`../../migrations/${name}`, import.meta.url)),
+  });
+  return database;
+}
