@@ -1,0 +1,13 @@
+import { ACCOUNT_ROUTES } from './accounts/accountRoutes.ts';
+import { AUTH_ROUTES } from './auth/authRoutes.ts';
+import type { Route } from './http/defineRoute.ts';
+import { REPORT_ROUTES } from './reports/reportRoutes.ts';
+import { SEARCH_ROUTES } from './searches/searchRoutes.ts';
+
+/** Every JSON route. `createApp` serves this list and `openapi.json` describes it. */
+export const ROUTES: readonly Route[] = [
+  ...REPORT_ROUTES,
+  ...SEARCH_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...AUTH_ROUTES,
+];
