@@ -5,6 +5,8 @@ import path from 'node:path';
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = 'build/release';
 const MAX_BYTECODE_BYTES = 6_500_000;
+// react-native.config.js does not link this package on iOS, where importing it would crash.
+const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
 
 // hermes-compiler ships its Linux executable for x86-64 only.
 const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
@@ -28,11 +30,14 @@ function exportBundles(): ExportMetadata {
     '--source-maps',
     ...(canCompileBytecode ? [] : ['--no-bytecode']),
   ];
-  execFileSync('expo', ['export', ...exportArguments], { stdio: 'inherit' });
+  execFileSync('expo', ['export', ...exportArguments], {
+    env: { ...process.env, NODE_ENV: 'production' },
+    stdio: 'inherit',
+  });
   return readJson(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
 }
 
-function checkSources(bundlePath: string): void {
+function checkSources(platform: string, bundlePath: string): void {
   // Source paths are relative to the project root and start with a slash.
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   if (!sources.includes('/index.js')) {
@@ -41,6 +46,11 @@ function checkSources(bundlePath: string): void {
   const devSources = sources.filter(source => source.startsWith('/dev/'));
   if (devSources.length > 0) {
     throw new Error(`${bundlePath} contains development modules: ${devSources.join(', ')}`);
+  }
+  if (platform === 'ios' && sources.some(source => source.includes(ANDROID_ONLY_PACKAGE))) {
+    throw new Error(
+      `${bundlePath} contains ${ANDROID_ONLY_PACKAGE}; import it in .android.ts only`,
+    );
   }
 }
 
@@ -61,6 +71,6 @@ function checkSize(platform: string, bundlePath: string): void {
 const { fileMetadata } = exportBundles();
 for (const platform of PLATFORMS) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-  checkSources(bundlePath);
+  checkSources(platform, bundlePath);
   checkSize(platform, bundlePath);
 }
