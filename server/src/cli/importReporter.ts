@@ -1,0 +1,29 @@
+import type { ImportOptions } from '../imports/importPaths.ts';
+import type { ImportSummary } from '../imports/runImport.ts';
+
+export type ImportReporter = Required<Pick<ImportOptions, 'onWait' | 'onProgress' | 'onSummary'>>;
+
+const PROGRESS_INTERVAL_MS = 2000;
+
+function printSummary({ label, rowCount, durationMs, skippedRowCounts = {} }: ImportSummary): void {
+  const seconds = (durationMs / 1000).toFixed(1);
+  console.log(`${label}: imported ${rowCount.toLocaleString('en-US')} rows in ${seconds} s`);
+  for (const [reason, count] of Object.entries(skippedRowCounts)) {
+    console.log(`  skipped ${count.toLocaleString('en-US')}: ${reason}`);
+  }
+}
+
+/** Returns import callbacks that print progress to stderr and summaries to stdout. */
+export function createImportReporter(): ImportReporter {
+  let lastProgressTime = performance.now();
+  return {
+    onWait: () => console.error('Waiting for another import to finish'),
+    onProgress({ fileName, byteCount }) {
+      if (performance.now() - lastProgressTime >= PROGRESS_INTERVAL_MS) {
+        lastProgressTime = performance.now();
+        console.error(`${fileName}: read ${Math.round(byteCount / 1e6)} MB`);
+      }
+    },
+    onSummary: printSummary,
+  };
+}

@@ -1,0 +1,36 @@
+import { describeBody } from './display/body.ts';
+import { describeDriveline } from './display/driveline.ts';
+import { describeEngine } from './display/engine.ts';
+import { describeFuel } from './display/fuel.ts';
+import { formatMake, formatModel } from './display/modelNames.ts';
+import { describeOrigin } from './display/origin.ts';
+import { listSafetyFeatures } from './display/safetyFeatures.ts';
+import { formatTrim } from './display/trimName.ts';
+import type { Vehicle } from './vehicleSchema.ts';
+import type { VpicVehicle } from './vpic/decodeElements.ts';
+import { getNumber, getText } from './vpic/elements.ts';
+
+/** Converts vPIC's values to the API's Vehicle, with text ready for display. */
+export function buildVehicle(
+  vin: string,
+  { year, make, model, manufacturer, values }: VpicVehicle,
+): Vehicle {
+  const names = { make, model, trim: getText(values, 'trim'), series: getText(values, 'series') };
+  const displayModel = formatModel(names);
+  const fuel = describeFuel(names, values);
+  return {
+    vin,
+    year,
+    ...names,
+    displayMake: formatMake(make),
+    displayModel,
+    displayTrim: formatTrim(names, displayModel),
+    ...describeBody(values),
+    ...describeEngine(fuel.powertrain, values),
+    ...fuel,
+    ...describeDriveline(values),
+    msrp: getNumber(values, 'basePrice'),
+    ...describeOrigin(manufacturer, values),
+    safetyFeatures: listSafetyFeatures(values),
+  };
+}

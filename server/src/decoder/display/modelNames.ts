@@ -1,0 +1,54 @@
+import { createTitleCaser, normalizeNameCase, removeParentheticals } from './titleCase.ts';
+
+/** A vehicle's names as vPIC gives them. */
+export interface VpicNames {
+  make: string;
+  model: string;
+  trim: string | null;
+  series: string | null;
+}
+
+export const MAKE_SPELLINGS = [
+  'AM',
+  'BMW',
+  'BYD',
+  'BrightDrop',
+  'CFMOTO',
+  'DeLorean',
+  'GEM',
+  'GMC',
+  'KTM',
+  'McLaren',
+  'MG',
+  'MINI',
+  'MV',
+  'RUF',
+  'SRT',
+  'SSC',
+  'VinFast',
+  'VPG',
+];
+
+/** A truck's or van's payload class, which owners say as part of the model: "Silverado 1500". */
+export const PAYLOAD_CLASS = /\b[1-5]500?(?: ?HD)?\b/g;
+const MODELS_WITH_PAYLOAD_CLASS =
+  /^(Silverado|Sierra|Ram|Ram Van|Ram Wagon|Express|Savana|Transit|Sprinter|ProMaster)( HD)?$/i;
+
+const toMakeCase = createTitleCaser(MAKE_SPELLINGS);
+
+export function formatMake(make: string): string {
+  return toMakeCase(removeParentheticals(make));
+}
+
+export function formatModel({ model, series, trim }: VpicNames): string {
+  const name = normalizeNameCase(removeParentheticals(model)) || model;
+  const [, baseName, heavyDutySuffix = ''] = MODELS_WITH_PAYLOAD_CLASS.exec(name) ?? [];
+  if (!baseName) {
+    return name;
+  }
+  const [payloadClass, otherClass] = new Set(`${series} ${trim}`.match(PAYLOAD_CLASS));
+  if (!payloadClass || otherClass) {
+    return name;
+  }
+  return `${baseName} ${payloadClass}${payloadClass.endsWith('HD') ? '' : heavyDutySuffix}`;
+}
