@@ -1,0 +1,11 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+
+/** Returns an empty directory that is deleted when the current test finishes. */
+export function createTemporaryDirectory(): string {
+  const directory = mkdtempSync(join(tmpdir(), 'lotlight-'));
+  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    // A timeout only ends a hung test, so it allows for a slow or busy machine.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
