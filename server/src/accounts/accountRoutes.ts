@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requireZipLocation } from '../geography/locateZip.ts';
 import { zipSchema } from '../geography/zipSchema.ts';
 import { defineRoute } from '../http/defineRoute.ts';
 import { profileSchema } from './profileSchema.ts';
@@ -10,6 +11,7 @@ const getProfile = defineRoute({
   summary: 'Returns the profile, tier and quota.',
   request: {},
   response: profileSchema,
+  handle: ({ user }, { profiles }) => profiles.getProfile(user),
 });
 
 const updateProfile = defineRoute({
@@ -20,6 +22,11 @@ const updateProfile = defineRoute({
   request: { body: z.object({ zip: zipSchema }) },
   response: profileSchema,
   problems: ['zipNotAssigned'],
+  handle: ({ user, body }, { users, profiles }) => {
+    const { zip } = requireZipLocation(body.zip);
+    users.updateUser(user.id, { zip });
+    return profiles.getProfile({ ...user, zip });
+  },
 });
 
 export const ACCOUNT_ROUTES = [getProfile, updateProfile];

@@ -10,6 +10,7 @@ const sendMagicLink = definePublicRoute({
   request: { body: z.object({ email: emailSchema }) },
   response: z.void(),
   problems: ['mailUnavailable'],
+  handle: ({ body }, { signIn }) => signIn.sendMagicLink(body.email),
 });
 
 const verifyMagicLink = definePublicRoute({
@@ -20,6 +21,7 @@ const verifyMagicLink = definePublicRoute({
   request: { body: magicLinkCredentialsSchema },
   response: sessionSchema,
   problems: ['linkExpired', 'codeIncorrect', 'tooManyAttempts'],
+  handle: ({ body }, { signIn }) => signIn.verifyMagicLink(body),
 });
 
 const signOut = defineRoute({
@@ -29,6 +31,7 @@ const signOut = defineRoute({
   summary: 'Revokes the session of this request.',
   request: {},
   response: z.void(),
+  handle: ({ sessionToken }, { sessions }) => sessions.revokeSession(sessionToken),
 });
 
 export const AUTH_ROUTES = [sendMagicLink, verifyMagicLink, signOut];

@@ -22,7 +22,7 @@ export function createOpenApiDocument(routes: readonly Route[]): OpenApiDocument
 }
 
 function describeRoute(route: Route): RouteConfig {
-  const { params, query, body } = route.request;
+  const { params, query, headers, body } = route.request;
   return {
     method: route.method,
     path: route.path,
@@ -32,6 +32,7 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params,
       query,
+      headers,
       body: body && { required: true, content: { 'application/json': { schema: body } } },
     },
     responses: { ...describeSuccess(route.response), ...describeProblems(route) },

@@ -4,6 +4,7 @@ import type { ProblemCode } from './problems.ts';
 export interface RequestSchemas {
   params?: z.ZodObject;
   query?: z.ZodObject;
+  headers?: z.ZodObject;
   body?: z.ZodType;
 }
 

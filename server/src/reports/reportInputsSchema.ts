@@ -33,3 +33,7 @@ export const reportInputsPatchSchema = reportInputsSchema
 
 export type ReportInputs = z.infer<typeof reportInputsSchema>;
 export type ReportInputsPatch = z.infer<typeof reportInputsPatchSchema>;
+
+export const EMPTY_REPORT_INPUTS: ReportInputs = reportInputsSchema.parse(
+  Object.fromEntries(Object.keys(reportInputsSchema.shape).map(key => [key, null])),
+);

@@ -10,6 +10,10 @@ const getReportHeader = defineRoute({
   request: { params: vinParamsSchema },
   response: reportHeaderSchema,
   problems: ['reportAccessDenied', 'vinNotDecoded', 'catalogUnavailable'],
+  handle: ({ user, params }, { reportAccess, reportHeaders }) => {
+    reportAccess.requireAccess(user.id, params.vin);
+    return reportHeaders.getHeader(user.id, params.vin);
+  },
 });
 
 const updateReportInputs = defineRoute({
@@ -20,6 +24,10 @@ const updateReportInputs = defineRoute({
   request: { params: vinParamsSchema, body: reportInputsPatchSchema },
   response: reportInputsSchema,
   problems: ['reportAccessDenied'],
+  handle: ({ user, params, body }, { reportAccess, reportInputs }) => {
+    reportAccess.requireAccess(user.id, params.vin);
+    return reportInputs.mergeInputs(user.id, params.vin, body);
+  },
 });
 
 export const REPORT_ROUTES = [getReportHeader, updateReportInputs];

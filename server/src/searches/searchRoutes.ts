@@ -11,6 +11,12 @@ const searchVin = defineRoute({
   request: { body: z.object({ vin: vinSchema }) },
   response: reportHeaderSchema,
   problems: ['quotaExceeded', 'vinNotDecoded', 'catalogUnavailable'],
+  handle: ({ user, body }, { reportHeaders, searches }) => {
+    // The header is built first, so that a search that fails for any reason is not charged.
+    const header = reportHeaders.getHeader(user.id, body.vin);
+    searches.recordSearch(user, header.vehicle);
+    return header;
+  },
 });
 
 const listRecentSearches = defineRoute({
@@ -20,6 +26,7 @@ const listRecentSearches = defineRoute({
   summary: 'Returns the 20 most recently searched VINs, newest first.',
   request: {},
   response: z.object({ searches: z.array(recentSearchSchema) }),
+  handle: ({ user }, { searches }) => ({ searches: searches.listRecentSearches(user.id) }),
 });
 
 const hideRecentSearch = defineRoute({
@@ -29,6 +36,7 @@ const hideRecentSearch = defineRoute({
   summary: 'Hides a VIN from the recent searches. Quota and access do not change.',
   request: { params: vinParamsSchema },
   response: z.void(),
+  handle: ({ user, params }, { searchHistory }) => searchHistory.hideSearch(user.id, params.vin),
 });
 
 export const SEARCH_ROUTES = [searchVin, listRecentSearches, hideRecentSearch];

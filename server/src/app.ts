@@ -1,0 +1,36 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { serveOpenAppPage } from './auth/serveOpenAppPage.ts';
+import type { AppDependencies } from './dependencies.ts';
+import { createRequestLogger } from './http/createRequestLogger.ts';
+import { createRouter } from './http/createRouter.ts';
+import { handleError } from './http/handleError.ts';
+import { ProblemError } from './http/problems.ts';
+import { createRateLimiter } from './http/rateLimits.ts';
+import { ROUTES } from './routes.ts';
+import { createServices } from './services.ts';
+
+const MAX_BODY_SIZE = '100kb';
+
+export function createApp(dependencies: AppDependencies): Express {
+  const { helmetOptions, logger, rateLimits, trustedProxies } = dependencies;
+  const services = createServices(dependencies);
+
+  const app = express();
+  app.set('trust proxy', trustedProxies);
+  // API responses are `no-store`, so no client would send an ETag back.
+  app.set('etag', false);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet(helmetOptions));
+  app.use(createRateLimiter(rateLimits.requestsPerMinute));
+  app.use('/auth', createRateLimiter(rateLimits.authRequestsPerMinute));
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
+
+  app.use(createRouter(ROUTES, services));
+  app.get('/auth/open', serveOpenAppPage);
+
+  app.use((_request, _response, next) => next(new ProblemError('notFound')));
+  app.use(handleError);
+  return app;
+}

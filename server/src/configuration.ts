@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+const portSchema = z.coerce.number().int().min(1).max(65_535);
+
+const listSchema = z.string().transform(text => text.split(',').map(item => item.trim()));
+
+const configurationSchema = z
+  .object({
+    DATA_DIRECTORY: z.string(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: portSchema.default(4000),
+    PUBLIC_URL: z
+      .url({ protocol: /^https$/, error: 'expected an https:// URL' })
+      .transform(url => new URL(url).origin),
+    TLS_CERTIFICATE_PATH: z.string().optional(),
+    TLS_KEY_PATH: z.string().optional(),
+    TRUSTED_PROXIES: listSchema
+      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+      .default([]),
+    SMTP_HOST: z.string(),
+    SMTP_PORT: portSchema.default(587),
+    SMTP_USERNAME: z.string().optional(),
+    SMTP_PASSWORD: z.string().optional(),
+    MAIL_FROM: z.string().includes('@'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine(
+    settings => Boolean(settings.TLS_CERTIFICATE_PATH) === Boolean(settings.TLS_KEY_PATH),
+    'TLS_CERTIFICATE_PATH and TLS_KEY_PATH must be set together',
+  )
+  .refine(
+    settings => Boolean(settings.TLS_CERTIFICATE_PATH) || settings.TRUSTED_PROXIES.length > 0,
+    'TLS is required: set TLS_CERTIFICATE_PATH, or TRUSTED_PROXIES if a proxy terminates TLS',
+  )
+  .refine(
+    settings => Boolean(settings.SMTP_USERNAME) === Boolean(settings.SMTP_PASSWORD),
+    'SMTP_USERNAME and SMTP_PASSWORD must be set together',
+  );
+
+export type Configuration = z.infer<typeof configurationSchema>;
+
+/** Throws an error that names each missing or invalid setting. An empty value counts as unset. */
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configurationSchema.safeParse(settings);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,31 @@
+import type { HelmetOptions } from 'helmet';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Database } from './database/openDatabase.ts';
+import type { Vehicle } from './decoder/vehicleSchema.ts';
+import type { RateLimits } from './http/rateLimits.ts';
+import type { Mailer } from './mail/mailer.ts';
+
+/** What a store of user data needs. */
+export interface StoreDependencies {
+  appDatabase: Database;
+  clock: Clock;
+}
+
+/** What a report needs. The CLI builds these from `DATA_DIRECTORY` alone. */
+export interface ReportDependencies extends StoreDependencies {
+  catalog: Database;
+  decoder: { decodeVin(vin: string): Vehicle | null };
+}
+
+/** Everything that an entry point passes to `createApp`. */
+export interface AppDependencies extends ReportDependencies {
+  logger: Logger;
+  mailer: Mailer;
+  /** The origin of emailed links, without a trailing slash. */
+  publicUrl: string;
+  rateLimits: RateLimits;
+  /** The addresses or subnets whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
+  helmetOptions?: HelmetOptions;
+}

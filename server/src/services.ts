@@ -1,0 +1,58 @@
+import { createEntitlementStore, type EntitlementStore } from './accounts/entitlementStore.ts';
+import { createProfileService, type ProfileService } from './accounts/profileService.ts';
+import { createUserStore, type UserStore } from './accounts/userStore.ts';
+import { createMagicLinkStore } from './auth/magicLinkStore.ts';
+import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
+import { createSignInService, type SignInService } from './auth/signInService.ts';
+import type { AppDependencies } from './dependencies.ts';
+import { createReportAccessPolicy, type ReportAccessPolicy } from './reports/reportAccessPolicy.ts';
+import {
+  createReportHeaderService,
+  type ReportHeaderService,
+} from './reports/reportHeaderService.ts';
+import { createReportInputsStore, type ReportInputsStore } from './reports/reportInputsStore.ts';
+import { createReportService, type ReportService } from './reports/reportService.ts';
+import { createSavedReportStore, type SavedReportStore } from './saved/savedReportStore.ts';
+import { createSearchService, type SearchService } from './searches/searchService.ts';
+import { createSearchStore, type SearchStore } from './searches/searchStore.ts';
+
+/** What route handlers receive. Each member is created once, with its prepared statements. */
+export interface Services {
+  entitlements: EntitlementStore;
+  profiles: ProfileService;
+  reportAccess: ReportAccessPolicy;
+  reportHeaders: ReportHeaderService;
+  reportInputs: ReportInputsStore;
+  reports: ReportService;
+  savedReports: SavedReportStore;
+  searches: SearchService;
+  searchHistory: SearchStore;
+  sessions: SessionStore;
+  signIn: SignInService;
+  users: UserStore;
+}
+
+export function createServices(dependencies: AppDependencies): Services {
+  const stores = {
+    entitlements: createEntitlementStore(dependencies),
+    magicLinks: createMagicLinkStore(dependencies),
+    reportInputs: createReportInputsStore(dependencies),
+    savedReports: createSavedReportStore(dependencies),
+    searchHistory: createSearchStore(dependencies),
+    sessions: createSessionStore(dependencies),
+    users: createUserStore(dependencies),
+  };
+  const profiles = createProfileService(stores.entitlements);
+  const reportAccess = createReportAccessPolicy(stores);
+  const reports = createReportService(dependencies);
+
+  return {
+    ...stores,
+    profiles,
+    reportAccess,
+    reportHeaders: createReportHeaderService({ ...stores, reports }),
+    reports,
+    searches: createSearchService({ ...dependencies, ...stores, reportAccess }),
+    signIn: createSignInService({ ...dependencies, ...stores, profiles }),
+  };
+}
