@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { createDevApp } from './createDevApp.ts';
+import { createDevDependencies } from './createDevDependencies.ts';
+import { startMailbox } from './mailbox.ts';
+import { seedCatalog } from './samples/seedCatalog.ts';
+
+// The /dev routes let anyone sign in as any user, so other machines are served only with HOST set.
+const host = process.env.HOST || '127.0.0.1';
+const port = Number(process.env.PORT || 4000);
+const dataDirectory =
+  process.env.DATA_DIRECTORY || fileURLToPath(new URL('../.data', import.meta.url));
+const publicUrl = process.env.PUBLIC_URL || `http://${host}:${port}`;
+
+await seedCatalog(dataDirectory);
+const mailbox = await startMailbox();
+const dependencies = createDevDependencies({ dataDirectory, publicUrl, mailer: mailbox.mailer });
+
+await once(createDevApp(dependencies, mailbox).listen(port, host), 'listening');
+console.log(`Lotlight API: ${publicUrl}`);
+console.log(`Latest sign-in email: ${publicUrl}/dev/mail`);
