@@ -59,7 +59,7 @@
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
         <category android:name="android.intent.category.BROWSABLE" />
-        <data android:scheme="https" android:host="${signInLinkHost}" android:pathPrefix="/auth/" />
+        <data android:scheme="https" android:host="${signInLinkHost}" android:path="/auth/open" />
       </intent-filter>
     </activity>
   </application>
