@@ -10,16 +10,33 @@ export type DatabaseName = 'app' | 'catalog';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
+const MAX_INITIALIZATION_ATTEMPTS = 3;
+
+/**
+ * Takes no write lock when the schema is current, so a running import does not delay it. When two
+ * processes initialize one new file at once, one of them fails; its retry finds the work done.
+ */
+function initializeDatabase(database: Database, name: DatabaseName, attemptNumber = 1): void {
+  try {
+    database.$client.pragma('journal_mode = WAL');
+    migrate(database, {
+      migrationsFolder: fileURLToPath(new URL(`../../migrations/${name}`, import.meta.url)),
+    });
+  } catch (error) {
+    if (attemptNumber === MAX_INITIALIZATION_ATTEMPTS) {
+      throw error;
+    }
+    initializeDatabase(database, name, attemptNumber + 1);
+  }
+}
+
 /** Opens `<name>.sqlite` in `dataDirectory`, creating it if absent, and applies its migrations. */
 export function openDatabase(dataDirectory: string, name: DatabaseName): Database {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const connection = new Sqlite(join(dataDirectory, `${name}.sqlite`));
-  connection.pragma('journal_mode = WAL');
   connection.pragma('foreign_keys = ON');
 
   const database = drizzle(connection);
-  migrate(database, {
-    migrationsFolder: fileURLToPath(new URL(`../../migrations/${name}`, import.meta.url)),
-  });
+  initializeDatabase(database, name);
   return database;
 }

@@ -10,19 +10,23 @@ import type { Vehicle } from './vehicleSchema.ts';
 import type { VpicVehicle } from './vpic/decodeElements.ts';
 import { getNumber, getText } from './vpic/elements.ts';
 
+export type VehicleDescription = Omit<Vehicle, 'vin'>;
+
 /** Converts vPIC's values to the API's Vehicle, with text ready for display. */
-export function buildVehicle(
-  vin: string,
-  { year, make, model, manufacturer, values }: VpicVehicle,
-): Vehicle {
+export function buildVehicle({
+  year,
+  make,
+  model,
+  manufacturer,
+  values,
+}: VpicVehicle): VehicleDescription {
   const names = { make, model, trim: getText(values, 'trim'), series: getText(values, 'series') };
   const displayModel = formatModel(names);
   const fuel = describeFuel(names, values);
   return {
-    vin,
     year,
     ...names,
-    displayMake: formatMake(make),
+    displayMake: formatMake(names),
     displayModel,
     displayTrim: formatTrim(names, displayModel),
     ...describeBody(values),

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/openDatabase.ts';
 import { cacheUntilImport } from '../imports/catalogCache.ts';
-import { buildVehicle } from './buildVehicle.ts';
+import { buildVehicle, type VehicleDescription } from './buildVehicle.ts';
 import type { Vehicle } from './vehicleSchema.ts';
 import { createVpicQueries } from './vpic/createVpicQueries.ts';
 import { decodeElements } from './vpic/decodeElements.ts';
@@ -23,7 +23,7 @@ export function createVinDecoder(catalog: Database, getNow = (): Date => new Dat
   const queries = createVpicQueries(catalog);
   const getCache = cacheUntilImport(
     catalog,
-    () => new LRUCache<string, Vehicle>({ max: MAX_CACHED_DESCRIPTORS }),
+    () => new LRUCache<string, VehicleDescription>({ max: MAX_CACHED_DESCRIPTORS }),
   );
 
   function decodeVin(vin: string): Vehicle | null {
@@ -34,16 +34,16 @@ export function createVinDecoder(catalog: Database, getNow = (): Date => new Dat
     const descriptor = getVinDescriptor(vin);
     const cachedVehicle = cache.get(descriptor) ?? cache.get(vin);
     if (cachedVehicle) {
-      return { ...cachedVehicle, vin };
+      return { vin, ...cachedVehicle };
     }
 
     const { vpicVehicle, dependsOnSerial } = decodeElements(queries, vin, getNow());
     if (!vpicVehicle) {
       return null;
     }
-    const vehicle = buildVehicle(vin, vpicVehicle);
+    const vehicle = buildVehicle(vpicVehicle);
     cache.set(dependsOnSerial ? vin : descriptor, vehicle);
-    return { ...vehicle };
+    return { vin, ...vehicle };
   }
 
   return { decodeVin };

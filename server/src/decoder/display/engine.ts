@@ -41,12 +41,13 @@ export function describeEngine(
   values: ElementValues,
 ): EngineFigures & Pick<Vehicle, 'engine'> {
   const liters = getDisplacementLiters(values);
+  const horsepower = getNumber(values, 'horsepower');
   const turbo = getText(values, 'turbo');
   const figures = {
     // Rounding to a cubic centimeter removes the false precision of a unit conversion.
     displacementLiters: liters && Math.round(liters * 1000) / 1000,
     cylinderCount: getNumber(values, 'cylinderCount'),
-    horsepower: getNumber(values, 'horsepower'),
+    horsepower: horsepower && Math.round(horsepower),
     isTurbocharged: turbo === null ? null : turbo === 'Yes',
     batteryKwh: getNumber(values, 'batteryKwh'),
   };

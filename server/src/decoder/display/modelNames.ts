@@ -1,4 +1,4 @@
-import { createTitleCaser, normalizeNameCase, removeParentheticals } from './titleCase.ts';
+import { createTitleCaser, normalizeName, removeParentheticals } from './titleCase.ts';
 
 /** A vehicle's names as vPIC gives them. */
 export interface VpicNames {
@@ -30,18 +30,23 @@ export const MAKE_SPELLINGS = [
 ];
 
 /** A truck's or van's payload class, which owners say as part of the model: "Silverado 1500". */
-export const PAYLOAD_CLASS = /\b[1-5]500?(?: ?HD)?\b/g;
+const PAYLOAD_CLASS = /\b[1-5]500?(?: ?HD)?\b/g;
 const MODELS_WITH_PAYLOAD_CLASS =
   /^(Silverado|Sierra|Ram|Ram Van|Ram Wagon|Express|Savana|Transit|Sprinter|ProMaster)( HD)?$/i;
 
+/** vPIC files Scions as Toyota models. */
+const SCION_PREFIX = /^Scion /i;
+
 const toMakeCase = createTitleCaser(MAKE_SPELLINGS);
 
-export function formatMake(make: string): string {
-  return toMakeCase(removeParentheticals(make));
+export function formatMake({ make, model }: VpicNames): string {
+  return SCION_PREFIX.test(model) ? 'Scion' : toMakeCase(removeParentheticals(make));
 }
 
 export function formatModel({ model, series, trim }: VpicNames): string {
-  const name = normalizeNameCase(removeParentheticals(model)) || model;
+  const name =
+    normalizeName(removeParentheticals(model).replace(SCION_PREFIX, '').replace(/ ?, ?/g, ' / ')) ||
+    model;
   const [, baseName, heavyDutySuffix = ''] = MODELS_WITH_PAYLOAD_CLASS.exec(name) ?? [];
   if (!baseName) {
     return name;

@@ -1,3 +1,5 @@
+import { NAME_SPELLINGS, PHRASE_SPELLINGS } from './nameSpellings.ts';
+
 const WORD = /\p{L}[\p{L}\d]*/gu;
 
 export function capitalizeWord(word: string): string {
@@ -11,54 +13,26 @@ export function createTitleCaser(spellings: string[]): (text: string) => string 
     text.replace(WORD, word => spellingsByWord.get(word.toUpperCase()) ?? capitalizeWord(word));
 }
 
-/** Badges of four or more letters that makers write in capitals, although they have a vowel. */
-const UPPER_CASE_BADGES = new Set([
-  'PHEV',
-  'PZEV',
-  'SULEV',
-  'ULEV',
-  'MHEV',
-  'FCEV',
-  'TFSI',
-  'DOHC',
-  'SOHC',
-  'VTEC',
-  'NISMO',
-  'IROC',
-]);
-/** Three-letter words. Any other three capitals are taken to be a badge, such as XLE. */
-const SHORT_WORDS = new Set([
-  'BIG',
-  'CAB',
-  'CAR',
-  'ECO',
-  'FIT',
-  'NEW',
-  'OFF',
-  'ONE',
-  'POP',
-  'PRO',
-  'RIO',
-  'TOP',
-  'TWO',
-  'VAN',
-]);
+/** Four or more capitals with a vowel, or a listed short word. Others are badges, such as XLE. */
+const UPPER_CASE_WORD =
+  /\b(?:(?=[A-Z]*[AEIOUY])[A-Z]{4,}|BIG|CAB|CAR|ECO|FIT|LUX|OFF|ONE|POP|PRO|RIO|VAN)\b/g;
 
-/** Title-cases the upper-case words of a model or trim name, and keeps badges such as RAV4 or SLT. */
-export function normalizeNameCase(name: string): string {
-  return name.replace(/\b[A-Z]{3,}\b/g, word => {
-    const isWord =
-      word.length > 3
-        ? /[AEIOUY]/.test(word) && !UPPER_CASE_BADGES.has(word)
-        : SHORT_WORDS.has(word);
-    return isWord ? capitalizeWord(word) : word;
-  });
+/** Spells a model or trim name as its maker does, and keeps badges such as RAV4 in capitals. */
+export function normalizeName(name: string): string {
+  const text = PHRASE_SPELLINGS.reduce(
+    (result, [pattern, phrase]) => result.replace(pattern, phrase),
+    name,
+  );
+  return collapseSpaces(text).replace(
+    /[\w-]+/g,
+    word => NAME_SPELLINGS.get(word.toUpperCase()) ?? word.replace(UPPER_CASE_WORD, capitalizeWord),
+  );
 }
 
-export function collapseSpaces(text: string): string {
+function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
 export function removeParentheticals(text: string): string {
-  return collapseSpaces(text.replace(/\([^)]*\)?/g, ' '));
+  return collapseSpaces(text.replace(/\([^)]*\)?|\[[^\]]*\]?/g, ' '));
 }
