@@ -1,16 +1,19 @@
 import { Command } from 'commander';
 import { createImportCommand } from './cli/importCommand.ts';
+import { createPrintReportCommand } from './cli/printReportCommand.ts';
+import { ProblemError } from './http/problems.ts';
 import { ImportError } from './imports/ImportError.ts';
 
 const program = new Command('lotlight')
   .description('Manages the data in DATA_DIRECTORY.')
-  .addCommand(createImportCommand());
+  .addCommand(createImportCommand())
+  .addCommand(createPrintReportCommand());
 
 try {
   await program.parseAsync();
 } catch (error) {
   // Any other error is a defect, so it keeps its stack trace.
-  if (!(error instanceof ImportError)) {
+  if (!(error instanceof ImportError || error instanceof ProblemError)) {
     throw error;
   }
   console.error(`error: ${error.message}`);

@@ -12,6 +12,8 @@ export interface CsvOptions<Column extends string> {
   requiredColumns: readonly Column[];
   /** Normalizes each header name before `requiredColumns` are looked up. */
   transformHeader?: (name: string) => string;
+  /** Reads missing trailing fields as blank. By default they are refused as a sign of truncation. */
+  allowShortRows?: boolean;
 }
 
 function parseHeader(fields: string[], options: CsvOptions<string>): string[] {
@@ -23,8 +25,12 @@ function parseHeader(fields: string[], options: CsvOptions<string>): string[] {
   return header;
 }
 
-function parseRow(header: string[], fields: string[]): Record<string, string> {
-  if (fields.length !== header.length) {
+function parseRow(
+  header: string[],
+  fields: string[],
+  { allowShortRows }: CsvOptions<string>,
+): Record<string, string> {
+  if (fields.length > header.length || (fields.length < header.length && !allowShortRows)) {
     throw new ImportError(`expected ${header.length} fields, got ${fields.length}`);
   }
   return Object.fromEntries(header.map((name, index) => [name, fields[index] ?? '']));
@@ -53,7 +59,7 @@ export function readCsvRows<Column extends string>(
       return;
     }
     if (header) {
-      onRow(parseRow(header, fields));
+      onRow(parseRow(header, fields, options));
     } else {
       header = parseHeader(fields, options);
     }
