@@ -6,17 +6,19 @@ const ICON_BARREL = {
 
 /** Returns an override that forbids `files` to import from any of `directories`. */
 function forbidImports(files, directories) {
-  const pattern = {
-    group: directories.map(directory => `**/${directory}/**`),
+  const patterns = directories.map(directory => ({
+    group: [`**/${directory}/**`],
     message: 'Imports run one way; see docs/architecture.md.',
-  };
+    // The generated API types describe the data of every layer.
+    allowTypeImports: directory === 'services',
+  }));
   return {
     files,
     excludedFiles: ['**/__tests__/**'],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: [ICON_BARREL], patterns: [pattern] },
+        { paths: [ICON_BARREL], patterns },
       ],
     },
   };

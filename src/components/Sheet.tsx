@@ -1,0 +1,72 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../constants/theme';
+import { useEntranceProgress } from '../hooks/useEntranceProgress';
+import { cardSurface } from './Card';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 48;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Called once the sheet can take focus. Android ignores `autoFocus` before that. */
+  onShow?: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted, so its state resets on each opening. */
+export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const progress = useEntranceProgress(200);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onShow={onShow}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.screen }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <Row style={styles.header}>
+            <Text fill role="heading" preset="sectionTitle">
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.screen },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: { ...cardSurface, flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.card, paddingBottom: 10 },
+  content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
+});

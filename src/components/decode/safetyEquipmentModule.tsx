@@ -1,0 +1,47 @@
+import Check from 'lucide-react-native/icons/check';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactElement } from 'react';
+import { joinDetails } from '../../utils/format';
+import { Figure } from '../Figure';
+import { Pill } from '../Pill';
+import { defineModule, type ModuleCardProps } from '../report/defineModule';
+import { SectionPlaceholder } from '../report/SectionPlaceholder';
+import { Row } from '../Row';
+import { DecodeSourceNote } from './DecodeSourceNote';
+
+const MAX_PILL_COUNT = 4;
+
+function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
+  const { safetyFeatures } = vehicle;
+  if (safetyFeatures.length === 0) {
+    const reason = "The maker didn't report safety equipment for this VIN.";
+    return <SectionPlaceholder state={{ status: 'unavailable', reason }} />;
+  }
+
+  const standardFeatures = safetyFeatures.filter(feature => feature.availability === 'standard');
+  const optionalCount = safetyFeatures.length - standardFeatures.length;
+  const unlistedCount = standardFeatures.length - MAX_PILL_COUNT;
+  return (
+    <>
+      <Figure
+        value={String(safetyFeatures.length)}
+        suffix={joinDetails(['reported', optionalCount > 0 && `${optionalCount} optional`])}
+      />
+      <Row wrap gap={6}>
+        {standardFeatures.slice(0, MAX_PILL_COUNT).map(({ name }) => (
+          <Pill key={name} icon={Check} tone="success" label={name} />
+        ))}
+        {unlistedCount > 0 && <Pill label={`+${unlistedCount} standard`} />}
+      </Row>
+      <DecodeSourceNote vin={vehicle.vin} />
+    </>
+  );
+}
+
+export const safetyEquipmentModule = defineModule({
+  title: 'Safety equipment',
+  icon: Radar,
+  sections: [],
+  Card: SafetyEquipmentCard,
+  detailRoute: 'Safety',
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import type { ReactElement } from 'react';
+import type { DetailRoute } from '../../navigation/routes';
+import { Chip } from '../Chip';
+import { HorizontalScroll } from '../HorizontalScroll';
+
+const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
+  { route: 'Decode', icon: ListTree },
+];
+
+interface DetailChipsProps {
+  vin: string;
+}
+
+/** Opens each detail screen directly. */
+export function DetailChips({ vin }: DetailChipsProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <HorizontalScroll>
+      {DETAIL_SCREENS.map(({ route, icon }) => (
+        <Chip
+          key={route}
+          label={route}
+          aria-label={`Open ${route}`}
+          icon={icon}
+          onPress={() => navigation.navigate(route, { vin })}
+        />
+      ))}
+    </HorizontalScroll>
+  );
+}

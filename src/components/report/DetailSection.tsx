@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useSections } from '../../hooks/useSections';
+import type { SectionData, SectionName } from '../../services/api/sectionTypes';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { SectionContent } from './SectionContent';
+import { SectionPlaceholder } from './SectionPlaceholder';
+
+interface DetailSectionProps<Name extends SectionName> {
+  vin: string;
+  sections: readonly Name[];
+  /** Heads the placeholder while the data is missing. */
+  title: string;
+  children: (data: Pick<SectionData, Name>) => ReactNode;
+}
+
+/** A part of a detail screen that loads and fails on its own. */
+export function DetailSection<Name extends SectionName>({
+  vin,
+  sections,
+  title,
+  children,
+}: DetailSectionProps<Name>): ReactElement {
+  return (
+    <SectionContent
+      state={useSections(vin, sections)}
+      renderPlaceholder={state => (
+        <Card>
+          <Text role="heading" preset="cardTitle">
+            {title}
+          </Text>
+          <SectionPlaceholder state={state} />
+        </Card>
+      )}
+    >
+      {children}
+    </SectionContent>
+  );
+}

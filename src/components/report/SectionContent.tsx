@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { MissingSections, SectionsState } from '../../hooks/useSections';
+import type { SectionData, SectionName } from '../../services/api/sectionTypes';
+import { SourceNote } from './SourceNote';
+
+interface SectionContentProps<Name extends SectionName> {
+  state: SectionsState<Name>;
+  renderPlaceholder: (state: MissingSections) => ReactElement;
+  children: (data: Pick<SectionData, Name>) => ReactNode;
+}
+
+/** Renders sections with their source, and contains a render error within their placeholder. */
+export function SectionContent<Name extends SectionName>({
+  state,
+  renderPlaceholder,
+  children,
+}: SectionContentProps<Name>): ReactElement {
+  if (state.status !== 'available') return renderPlaceholder(state);
+
+  return (
+    <ErrorBoundary
+      resetKeys={Object.values(state.data)}
+      fallbackRender={({ error, resetErrorBoundary }) =>
+        renderPlaceholder({ status: 'error', error, retry: resetErrorBoundary })
+      }
+    >
+      {children(state.data)}
+      <SourceNote credits={state.credits} outdatedParameters={state.outdatedParameters} />
+    </ErrorBoundary>
+  );
+}

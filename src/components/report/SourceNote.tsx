@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { SourceCredit } from '../../hooks/useSections';
+import type { SectionParameters } from '../../services/account/sectionQuery';
+import { formatDate, formatMiles, joinDetails } from '../../utils/format';
+import { Column } from '../Column';
+import { Text } from '../Text';
+
+interface SourceNoteProps {
+  credits: SourceCredit[];
+  outdatedParameters?: SectionParameters | null;
+}
+
+function describeParameters({ zip, mileage }: SectionParameters): string {
+  return joinDetails([`Computed for ZIP ${zip}`, mileage !== undefined && formatMiles(mileage)]);
+}
+
+/** Names the source and date of the content above it. */
+export function SourceNote({ credits, outdatedParameters }: SourceNoteProps): ReactElement | null {
+  const lines = new Set(credits.map(({ source, asOf }) => `${source} · ${formatDate(asOf)}`));
+  if (lines.size === 0) return null;
+
+  return (
+    <Column gap={0}>
+      {outdatedParameters && (
+        <Text preset="caption" color="warning">
+          {describeParameters(outdatedParameters)}
+        </Text>
+      )}
+      {[...lines].map(line => (
+        <Text key={line} preset="footnote" color="foregroundMuted">
+          {line}
+        </Text>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
+import { useVehicleImage } from '../../hooks/useVehicleImage';
+import type { Vehicle } from '../../services/api/generated/schema';
+import { joinDetails } from '../../utils/format';
+import { cardSurface } from '../Card';
+import { Column } from '../Column';
+import { Text } from '../Text';
+import { VehicleImage } from '../vehicle/VehicleImage';
+
+interface VehicleCardProps {
+  vehicle: Vehicle;
+}
+
+/** The picture and name at the top of the Report. */
+export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
+  const image = useVehicleImage(vehicle.vin);
+  return (
+    <View style={styles.card}>
+      <View>
+        <VehicleImage {...image} style={image.photoUrl ? styles.photo : styles.illustration} />
+        {Boolean(image.photoUrl) && (
+          <LinearGradient
+            colors={[applyOpacity(colors.card, 0), colors.card]}
+            locations={[0, 0.85]}
+            style={styles.fade}
+          />
+        )}
+      </View>
+      <Column gap={1} style={styles.content}>
+        <Text preset="overline" color="accent">
+          {joinDetails([vehicle.year, vehicle.displayTrim])}
+        </Text>
+        <Text role="heading" preset="sectionTitle" style={styles.name}>
+          {vehicle.displayMake} {vehicle.displayModel}
+        </Text>
+        <Text preset="caption" color="foregroundMuted">
+          {joinDetails([vehicle.engine, vehicle.drivetrain, vehicle.bodyStyle])}
+        </Text>
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardSurface, borderRadius: radii.header, overflow: 'hidden' },
+  illustration: { aspectRatio: 2.05 },
+  photo: { aspectRatio: 1.5 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '34%' },
+  content: { marginTop: -20, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  name: { fontSize: 26, lineHeight: 32 },
+});

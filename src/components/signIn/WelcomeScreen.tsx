@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../Column';
+import { Hero } from '../Hero';
+import { Logo } from '../Logo';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { ScreenScroll } from '../ScreenScroll';
+import { Text } from '../Text';
+import type { VehicleShape } from '../vehicle/VehicleIllustration';
+
+interface WelcomeScreenProps {
+  shape: VehicleShape;
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+/** The frame of the steps before Home: wordmark, illustration, headline and a form. */
+export function WelcomeScreen({
+  shape,
+  title,
+  message,
+  children,
+}: WelcomeScreenProps): ReactElement {
+  return (
+    <Screen>
+      <ScreenScroll>
+        <Row style={styles.wordmark}>
+          <Logo size={36} />
+          <Text preset="sectionTitle">Lotlight</Text>
+        </Row>
+        <Hero shape={shape} />
+        <Column gap={8} style={styles.introduction}>
+          <Text role="heading" preset="display">
+            {title}
+          </Text>
+          <Text color="foregroundMuted" style={styles.message}>
+            {message}
+          </Text>
+        </Column>
+        {children}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { paddingTop: 18 },
+  introduction: { paddingBottom: 8 },
+  message: { fontSize: 15, lineHeight: 21 },
+});

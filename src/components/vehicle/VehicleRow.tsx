@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type PressableProps, StyleSheet } from 'react-native';
+import { radii } from '../../constants/theme';
+import { cardSurface } from '../Card';
+import { Column } from '../Column';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { VehicleImage, type VehicleImageProps } from './VehicleImage';
+
+export interface VehicleRowProps extends Omit<PressableProps, 'style' | 'children'> {
+  image: Omit<VehicleImageProps, 'style'>;
+  title: string;
+  /** One line each. Empty lines are left out. */
+  captions: string[];
+  /** The bottom line, usually a figure and a status. */
+  children?: ReactNode;
+}
+
+/** A list row with a vehicle's picture at the leading edge. */
+export function VehicleRow({
+  image,
+  title,
+  captions,
+  children,
+  ...pressableProps
+}: VehicleRowProps): ReactElement {
+  return (
+    <Touchable style={styles.row} {...pressableProps}>
+      <VehicleImage {...image} style={styles.image} />
+      <Column fill gap={8} style={styles.content}>
+        <Column gap={0}>
+          <Text preset="cardTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {captions.filter(Boolean).map(caption => (
+            <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
+              {caption}
+            </Text>
+          ))}
+        </Column>
+        {children}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...cardSurface,
+    flexDirection: 'row',
+    minHeight: 96,
+    borderRadius: radii.row,
+    overflow: 'hidden',
+  },
+  image: { width: '35%' },
+  content: { justifyContent: 'space-between', paddingHorizontal: 12, paddingVertical: 11 },
+});

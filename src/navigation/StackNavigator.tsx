@@ -1,0 +1,27 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { colors } from '../constants/theme';
+import { DecodeScreen } from '../screens/DecodeScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
+};
+
+export function StackNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Decode" component={DecodeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '../components/Column';
+import { ErrorState } from '../components/ErrorState';
+import { Logo } from '../components/Logo';
+import { Screen } from '../components/Screen';
+import { spacing } from '../constants/theme';
+
+interface LaunchScreenProps {
+  error: Error | null;
+  onRetry: () => void;
+}
+
+/** Shown until the profile has loaded from the cache or the server. */
+export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElement {
+  return (
+    <Screen>
+      <Column fill align={error ? 'stretch' : 'center'} style={styles.content}>
+        {error ? <ErrorState error={error} onRetry={onRetry} /> : <Logo size={88} />}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', padding: spacing.screen },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { WelcomeScreen } from '../components/signIn/WelcomeScreen';
+import { Text } from '../components/Text';
+import { ZipForm } from '../components/ZipForm';
+
+export function OnboardingScreen(): ReactElement {
+  return (
+    <WelcomeScreen
+      shape="pickup"
+      title={'Where are you\nshopping?'}
+      message="Prices, taxes and insurance change from town to town. Your ZIP code makes them local."
+    >
+      <ZipForm submitLabel="Continue" />
+      <Text preset="small" color="foregroundMuted" align="center">
+        You can change it any time. We never track your location.
+      </Text>
+    </WelcomeScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { Column } from '../components/Column';
+import { DetailChips } from '../components/report/DetailChips';
+import { ModuleFrame } from '../components/report/ModuleFrame';
+import { MODULE_KEYS } from '../components/report/moduleRegistry';
+import { AskingPriceTile, MileageTile } from '../components/report/ReportInputTiles';
+import { ReportLoader } from '../components/report/ReportLoader';
+import { VehicleCard } from '../components/report/VehicleCard';
+import { VehicleScreen } from '../components/report/VehicleScreen';
+import { Row } from '../components/Row';
+import { ScreenList } from '../components/ScreenScroll';
+import { SectionHeading } from '../components/SectionHeading';
+import { useRefreshReport } from '../hooks/useRefreshReport';
+import { useReportHeader } from '../hooks/useReportHeader';
+import type { StackScreenProps } from '../navigation/routes';
+import { formatVehicleName } from '../utils/vehicleNames';
+
+/** Past this scroll offset the vehicle's name has left the screen, so the header shows it. */
+const TITLE_SCROLL_OFFSET = 220;
+
+export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElement {
+  const { vin } = route.params;
+  const vehicleName = useReportHeader(vin, header => formatVehicleName(header.vehicle)).data;
+  const refreshReport = useRefreshReport(vin);
+  const [isTitleShown, setIsTitleShown] = useState(false);
+
+  return (
+    <VehicleScreen vin={vin} title={isTitleShown ? vehicleName : undefined} subtitle={vin}>
+      {vehicle => (
+        <>
+          <ReportLoader vin={vin} />
+          <ScreenList
+            testID="report"
+            data={MODULE_KEYS}
+            keyExtractor={moduleKey => moduleKey}
+            renderItem={({ item }) => <ModuleFrame moduleKey={item} vehicle={vehicle} />}
+            initialNumToRender={3}
+            onRefresh={refreshReport}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) =>
+              setIsTitleShown(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+            }
+            ListHeaderComponent={
+              <Column>
+                <VehicleCard vehicle={vehicle} />
+                <Row>
+                  <MileageTile vin={vin} />
+                  <AskingPriceTile vin={vin} />
+                </Row>
+                <Column gap={0}>
+                  <DetailChips vin={vin} />
+                  <SectionHeading title="Your report" />
+                </Column>
+              </Column>
+            }
+          />
+        </>
+      )}
+    </VehicleScreen>
+  );
+}

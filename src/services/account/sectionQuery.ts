@@ -1,0 +1,48 @@
+import type { ApiClient } from '../api/createApiClient';
+import type { Section, SectionName } from '../api/sectionTypes';
+import { queryKeys } from './queryKeys';
+
+export interface SectionParameters {
+  zip?: string;
+  mileage?: number;
+}
+
+/** A section with the parameters that it was computed for. */
+export interface CachedSection {
+  name: SectionName;
+  parameters: SectionParameters;
+  section: Section<unknown>;
+}
+
+interface SectionQuery {
+  queryKey: string[];
+  queryFn: () => Promise<CachedSection>;
+}
+
+/** Returns those of `parameters` that the section `name` reads. */
+function selectParameters(name: SectionName, parameters: SectionParameters): SectionParameters {
+  if (name === 'market') return parameters;
+  return ['insurance', 'costRates'].includes(name) ? { zip: parameters.zip } : {};
+}
+
+export function isOutdated(cached: CachedSection, currentParameters: SectionParameters): boolean {
+  const { zip, mileage } = selectParameters(cached.name, currentParameters);
+  return cached.parameters.zip !== zip || cached.parameters.mileage !== mileage;
+}
+
+export function getSectionQuery(
+  api: ApiClient,
+  vin: string,
+  name: SectionName,
+  currentParameters: SectionParameters,
+): SectionQuery {
+  const parameters = selectParameters(name, currentParameters);
+  return {
+    queryKey: queryKeys.getSectionKey(vin, name),
+    queryFn: async () => ({
+      name,
+      parameters,
+      section: await api.get(`/report/{vin}/${name}`, { path: { vin }, query: parameters }),
+    }),
+  };
+}

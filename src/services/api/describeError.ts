@@ -1,0 +1,49 @@
+import { type ApiErrorCode, getErrorCode } from './ApiError';
+
+export interface ErrorDescription {
+  title: string;
+  message: string;
+}
+
+const DEFAULT_DESCRIPTION: ErrorDescription = {
+  title: 'Something went wrong',
+  message: 'Please try again in a moment.',
+};
+
+const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
+  offline: { title: "You're offline", message: 'Connect to the internet and try again.' },
+  timeout: { title: 'That took too long', message: 'Check your connection and try again.' },
+  unreachable: {
+    title: "We can't reach Lotlight",
+    message: 'Check your connection and try again.',
+  },
+  rateLimited: { title: 'Too many tries', message: 'Wait a few minutes, then try again.' },
+  mailUnavailable: {
+    title: "We couldn't send the email",
+    message: 'Please try again in a few minutes.',
+  },
+  linkExpired: {
+    title: 'That link has expired',
+    message: 'A link and its code work once, for 15 minutes. Send yourself a new one.',
+  },
+  codeIncorrect: { title: "That code isn't right", message: 'Check it against the latest email.' },
+  tooManyAttempts: {
+    title: 'Too many wrong codes',
+    message: 'Open the link in a new email instead.',
+  },
+  zipNotAssigned: {
+    title: "We can't find that ZIP code",
+    message: 'Check the five digits and try again.',
+  },
+  vinNotDecoded: {
+    title: "We couldn't identify this vehicle",
+    message:
+      "Check each character. Vehicles not built for the US often aren't listed. This didn't use a search.",
+  },
+};
+
+/** Returns the words that the user sees for a failed request. */
+export function describeError(error: unknown): ErrorDescription {
+  const code = getErrorCode(error);
+  return (code && DESCRIPTIONS[code]) ?? DEFAULT_DESCRIPTION;
+}
