@@ -16,10 +16,7 @@ function forbidImports(files, directories) {
     files,
     excludedFiles: ['**/__tests__/**'],
     rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        { paths: [ICON_BARREL], patterns },
-      ],
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: [ICON_BARREL], patterns }],
     },
   };
 }

@@ -15,7 +15,7 @@ export function createDevApp(dependencies: AppDependencies, mailbox: Mailbox): E
   const faults: SectionFaults = new Map();
   const devRoutes = [
     defineMailRoute(mailbox),
-    defineStatusRoute(dependencies.catalog),
+    defineStatusRoute(dependencies.catalog, mailbox),
     defineFaultRoute(faults),
     QUOTA_ROUTE,
   ];

@@ -12,6 +12,12 @@ import type { SectionFaults } from './sectionFaults.ts';
 
 const SECTION_NAMES = SECTIONS.map(section => section.name);
 
+const emailSummarySchema = z.object({
+  to: z.string(),
+  link: z.string().nullable(),
+  code: z.string().nullable(),
+});
+
 export function requireUserByEmail(users: UserStore, email: string): User {
   const user = users.findUserByIdentity({ provider: 'email', subject: email });
   if (!user) throw new ProblemError('notFound', { detail: `No user has the email ${email}.` });
@@ -25,26 +31,22 @@ export function defineMailRoute(mailbox: Mailbox): Route {
     operationId: 'getLatestEmail',
     summary: 'Returns the link and code of the latest email to `to`, or to anyone.',
     request: { query: z.object({ to: emailSchema.optional() }) },
-    response: z.object({
-      to: z.string(),
-      link: z.string().nullable(),
-      code: z.string().nullable(),
-    }),
+    response: emailSummarySchema,
     handle: ({ query }) => {
       const email = mailbox.findLatestEmail(query.to);
       if (!email) throw new ProblemError('notFound', { detail: 'The mailbox has no such email.' });
-      return { to: email.to, link: email.link, code: email.code };
+      return emailSummarySchema.parse(email);
     },
   });
 }
 
-export function defineStatusRoute(catalog: Database): Route {
+export function defineStatusRoute(catalog: Database, mailbox: Mailbox): Route {
   const registry = createSourceRegistry(catalog);
   return definePublicRoute({
     method: 'get',
     path: '/dev/status',
     operationId: 'getDevStatus',
-    summary: 'Returns the sample vehicles, catalog sources and section names.',
+    summary: 'Returns the sample vehicles, catalog sources, section names and latest email.',
     request: {},
     response: z.object({
       sampleVehicles: z.array(z.object({ vin: z.string(), name: z.string() })),
@@ -52,6 +54,7 @@ export function defineStatusRoute(catalog: Database): Route {
         z.object({ name: z.string(), label: z.string(), isSample: z.boolean(), rowCount: z.int() }),
       ),
       sectionNames: z.array(z.string()),
+      latestEmail: emailSummarySchema.nullable(),
     }),
     handle: () => ({
       sampleVehicles: SAMPLE_VEHICLES.map(({ vin, name }) => ({ vin, name })),
@@ -59,6 +62,7 @@ export function defineStatusRoute(catalog: Database): Route {
         .listSources()
         .map(({ key, label, isSample, rowCount }) => ({ name: key, label, isSample, rowCount })),
       sectionNames: SECTION_NAMES,
+      latestEmail: emailSummarySchema.nullable().parse(mailbox.findLatestEmail() ?? null),
     }),
   });
 }

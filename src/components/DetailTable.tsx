@@ -24,20 +24,21 @@ export function DetailTable({ rows, title, isNumeric }: DetailTableProps): React
   if (knownRows.length === 0) return null;
 
   return (
-<>
-{title !== undefined && <SectionHeading title={title} />}
-<ListCard>
-      {knownRows.map(({ label, value }) => (
-        <Row key={label} accessible gap={16} justify="space-between" style={styles.row}>
-          <Text color="foregroundMuted" style={styles.label}>
-            {label}
-          </Text>
-          <Text preset={isNumeric ? 'numericSmall' : 'bodyBold'} align="right">
-            {value}
-          </Text>
-        </Row>
-      ))}
-    </ListCard></>
+    <>
+      {title !== undefined && <SectionHeading title={title} />}
+      <ListCard>
+        {knownRows.map(({ label, value }) => (
+          <Row key={label} accessible gap={16} justify="space-between" style={styles.row}>
+            <Text color="foregroundMuted" style={styles.label}>
+              {label}
+            </Text>
+            <Text preset={isNumeric ? 'numericSmall' : 'bodyBold'} align="right">
+              {value}
+            </Text>
+          </Row>
+        ))}
+      </ListCard>
+    </>
   );
 }
 

@@ -52,7 +52,12 @@ export function ZipForm({
         onChangeText={changeZip}
         onSubmitEditing={submitZip}
         accessory={
-          <Button isCompact label={submitLabel} isLoading={updateZip.isPending} onPress={submitZip} />
+          <Button
+            isCompact
+            label={submitLabel}
+            isLoading={updateZip.isPending}
+            onPress={submitZip}
+          />
         }
       />
       <ErrorBanner error={updateZip.error} />

@@ -49,7 +49,9 @@ const TOAST_CONFIG: ToastConfig = { notice: renderNotice };
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomOffset = insets.bottom + sizes.dock + 2 * spacing.gap;
-  return <Toast type="notice" config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  return (
+    <Toast type="notice" config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationOptions, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { useAccount } from '../context/SessionContext';
 import { queryKeys } from '../services/account/queryKeys';
 import { hasErrorStatus } from '../services/api/ApiError';
@@ -7,7 +11,9 @@ import { hasErrorStatus } from '../services/api/ApiError';
 type SearchMutation = UseMutationResult<void, Error, string>;
 
 /** Sends `POST /search` for a VIN and updates the cached header, recent searches and quota. */
-export function useSearchRequest(options?: UseMutationOptions<void, Error, string>): SearchMutation {
+export function useSearchRequest(
+  options?: UseMutationOptions<void, Error, string>,
+): SearchMutation {
   const { api, queryClient } = useAccount();
   return useMutation({
     ...options,

@@ -5,6 +5,7 @@ import { colors } from '../constants/theme';
 import { DecodeScreen } from '../screens/DecodeScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import type { StackRoutes } from './routes';
+import { navigationRef } from './submitVinOnHome';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -16,7 +17,7 @@ const NAVIGATION_THEME: Theme = {
 
 export function StackNavigator(): ReactElement {
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -10,14 +10,7 @@ export type TabRoutes = {
 };
 
 export type DetailRoute =
-  | 'Market'
-  | 'Safety'
-  | 'Ownership'
-  | 'Decode'
-  | 'Listings'
-  | 'Offer'
-  | 'Checklist'
-  | 'Sticker';
+  'Market' | 'Safety' | 'Ownership' | 'Decode' | 'Listings' | 'Offer' | 'Checklist' | 'Sticker';
 
 interface DetailParameters {
   vin: string;

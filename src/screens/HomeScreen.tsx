@@ -30,7 +30,11 @@ function RecentSearchesPlaceholder(): ReactElement {
       illustration="sedan"
       title="Scan or type a VIN to start"
       message="See its value near you, its recalls and what it will cost to own."
-      action={{ label: 'Open camera', icon: ScanLine, onPress: () => navigation.navigate('Scanner') }}
+      action={{
+        label: 'Open camera',
+        icon: ScanLine,
+        onPress: () => navigation.navigate('Scanner'),
+      }}
     />
   );
 }

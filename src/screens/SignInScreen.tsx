@@ -41,7 +41,9 @@ export function SignInScreen({ verification }: SignInScreenProps): ReactElement 
       title={'Know the car\nbefore you pay.'}
       message="Its value near you, its recalls and what it will cost to own, from one VIN."
     >
-      {verification.isPending && <ActivityIndicator aria-label="Signing in" color={colors.accent} />}
+      {verification.isPending && (
+        <ActivityIndicator aria-label="Signing in" color={colors.accent} />
+      )}
       <ErrorBanner error={verification.error} />
       <EmailForm initialEmail={form.email} onSent={email => changeStep(email, true)} />
       <Text preset="small" color="foregroundMuted" align="center">

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useVinSearch } from '../../hooks/useVinSearch';
@@ -21,6 +21,7 @@ export function VinSearchForm({
   onSubmittedVinHandled,
 }: VinSearchFormProps): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const search = useVinSearch();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<VinProblem | null>(null);
@@ -28,7 +29,7 @@ export function VinSearchForm({
   function changeText(newText: string): void {
     setText(normalizeVinInput(newText));
     setProblem(null);
-    if (search.isError) search.reset();
+    if (!search.isPending) search.reset();
   }
 
   function searchVin(vin: string): void {
@@ -45,13 +46,17 @@ export function VinSearchForm({
     else searchVin(vin);
   }
 
-  const handleSubmittedVin = useEffectEvent((vin: string) => {
-    onSubmittedVinHandled();
-    validateAndSearch(vin);
+  const handleReturn = useEffectEvent(() => {
+    if (submittedVin !== undefined) {
+      onSubmittedVinHandled();
+      validateAndSearch(submittedVin);
+    } else if (search.isSuccess) {
+      changeText('');
+    }
   });
   useEffect(() => {
-    if (submittedVin !== undefined) handleSubmittedVin(submittedVin);
-  }, [submittedVin]);
+    if (isFocused) handleReturn();
+  }, [isFocused, submittedVin]);
 
   return (
     <Column>

@@ -20,7 +20,11 @@ export function OfflineBanner({ vin }: OfflineBannerProps): ReactElement | null 
   const cause = isOnline ? "Couldn't refresh" : "You're offline";
   return (
     <View style={styles.container}>
-      <Banner icon={WifiOff} tone="warning" title={`${cause} · as of ${formatDate(dataUpdatedAt)}`} />
+      <Banner
+        icon={WifiOff}
+        tone="warning"
+        title={`${cause} · as of ${formatDate(dataUpdatedAt)}`}
+      />
     </View>
   );
 }

@@ -39,7 +39,12 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
         }}
         onSubmitEditing={submitEmail}
         accessory={
-          <Button isCompact label="Send link" isLoading={sendLink.isPending} onPress={submitEmail} />
+          <Button
+            isCompact
+            label="Send link"
+            isLoading={sendLink.isPending}
+            onPress={submitEmail}
+          />
         }
       />
       {!isAddressInvalid && <ErrorBanner error={sendLink.error} />}

@@ -3,9 +3,12 @@ import { type PressableProps, StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
 import { cardSurface } from '../Card';
 import { Column } from '../Column';
+import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { VehicleImage, type VehicleImageProps } from './VehicleImage';
+
+const MIN_HEIGHT = 96;
 
 export interface VehicleRowProps extends Omit<PressableProps, 'style' | 'children'> {
   image: Omit<VehicleImageProps, 'style'>;
@@ -44,11 +47,20 @@ export function VehicleRow({
   );
 }
 
+export function VehicleRowSkeleton(): ReactElement {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading">
+      <Skeleton height={MIN_HEIGHT} radius={radii.row} />
+      <Skeleton height={MIN_HEIGHT} radius={radii.row} />
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     ...cardSurface,
     flexDirection: 'row',
-    minHeight: 96,
+    minHeight: MIN_HEIGHT,
     borderRadius: radii.row,
     overflow: 'hidden',
   },

@@ -30,6 +30,7 @@ export function createPersistedQueryClient(storage: AccountStorage): QueryClient
     prefix: 'query',
     buster: CACHE_VERSION,
     maxAge: Infinity,
+    refetchOnRestore: 'always',
   });
   const queryClient = new QueryClient({
     defaultOptions: {

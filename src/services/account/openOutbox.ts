@@ -66,8 +66,8 @@ export async function openOutbox<Edit>(options: OutboxOptions<Edit>): Promise<Ou
     return lastRun;
   }
 
-  const unsubscribeFromNetwork = onlineManager.subscribe(() => void sendEdits());
-  const unsubscribeFromFocus = focusManager.subscribe(() => void sendEdits());
+  const unsubscribeFromNetwork = onlineManager.subscribe(sendEdits);
+  const unsubscribeFromFocus = focusManager.subscribe(sendEdits);
   scheduleRun();
 
   return {

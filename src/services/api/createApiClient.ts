@@ -19,7 +19,7 @@ export type ApiClient = { [Method in HttpMethod]: RequestFunction<Method> };
 interface Credentials {
   sessionToken: string;
   /** Called when the server refuses `sessionToken` with status 401. */
-  onUnauthenticated: () => void;
+  onUnauthenticated?: () => void;
 }
 
 interface UntypedOptions {
@@ -41,7 +41,7 @@ export function createApiClient(apiUrl: string, credentials?: Credentials): ApiC
     headers: credentials && { Authorization: `Bearer ${credentials.sessionToken}` },
   });
   http.interceptors.response.use(undefined, (error: AxiosError<Problem | undefined>) => {
-    if (error.response?.status === 401) credentials?.onUnauthenticated();
+    if (error.response?.status === 401) credentials?.onUnauthenticated?.();
     throw convertToApiError(error);
   });
 
@@ -52,7 +52,9 @@ export function createApiClient(apiUrl: string, credentials?: Credentials): ApiC
       if (!onlineManager.isOnline()) throw new ApiError('offline');
 
       const { path = {}, query, body } = (options ?? {}) as UntypedOptions;
-      const url = pathTemplate.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(`${path[name]}`));
+      const url = pathTemplate.replace(/{(\w+)}/g, (_, name) =>
+        encodeURIComponent(`${path[name]}`),
+      );
       const response = await http.request({ method, url, params: query, data: body });
       return response.data;
     };

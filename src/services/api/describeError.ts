@@ -29,7 +29,7 @@ const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
   codeIncorrect: { title: "That code isn't right", message: 'Check it against the latest email.' },
   tooManyAttempts: {
     title: 'Too many wrong codes',
-    message: 'Open the link in a new email instead.',
+    message: 'Open the link in the email instead.',
   },
   zipNotAssigned: {
     title: "We can't find that ZIP code",

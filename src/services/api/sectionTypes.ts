@@ -8,10 +8,9 @@ export type Section<Data> =
   | { status: 'available'; source: string; asOf: string; data: Data }
   | { status: 'unavailable'; reason: string };
 
+type ExtractData<Body> = Body extends { data: infer Data } ? Data : never;
+
 /** The `data` of each section, by section name. */
 export type SectionData = {
-  [Name in SectionName]: Extract<
-    ResponseBody<'get', `/report/{vin}/${Name}`>,
-    { status: 'available' }
-  >['data'];
+  [Name in SectionName]: ExtractData<ResponseBody<'get', `/report/{vin}/${Name}`>>;
 };

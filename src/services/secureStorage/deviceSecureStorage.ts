@@ -11,7 +11,9 @@ const SERVICE = 'com.lotlight.app.session';
 export const deviceSecureStorage: SecureStorage = {
   async readSession() {
     const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? { userId: credentials.username, sessionToken: credentials.password } : null;
+    return credentials
+      ? { userId: credentials.username, sessionToken: credentials.password }
+      : null;
   },
   async writeSession({ userId, sessionToken }) {
     await setGenericPassword(userId, sessionToken, {

@@ -1,0 +1,19 @@
+import { deviceLinks } from '../src/services/links/deviceLinks';
+import type { Services } from '../src/services/Services';
+import { createFakeLinks, type FakeLinks } from './links.fake';
+import { fakeNetwork } from './network.fake';
+import { fakeSecureStorage } from './secureStorage.fake';
+
+export interface DevServices extends Services {
+  links: FakeLinks;
+}
+
+/** Returns services that need no native module, for the browser preview and Jest. */
+export function createFakeServices(apiUrl: string): DevServices {
+  return {
+    apiUrl,
+    links: createFakeLinks(deviceLinks),
+    network: fakeNetwork,
+    secureStorage: fakeSecureStorage,
+  };
+}

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+export interface DevSettings {
+  isOffline: boolean;
+  /** The fault that the panel last set on the dev server. */
+  sectionFault: { section: string; mode: 'none' | 'failing' | 'slow' };
+}
+
+const DEFAULT_SETTINGS: DevSettings = {
+  isOffline: false,
+  sectionFault: { section: 'recalls', mode: 'none' },
+};
+
+/** The switches that the dev panel and the tests set and the fakes read. They survive a reload. */
+export const devSettings = createStore(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'dev:settings',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

@@ -1,0 +1,51 @@
+import { expect, SAMPLE_VINS, test } from '../support/test';
+import { captureFullScreen, captureScreen } from './capture';
+
+test('sign-in and onboarding', async ({ app, page }) => {
+  await page.goto('/auth/open?token=expired');
+  await expect(app.getText('That link has expired')).toBeVisible();
+  await captureFullScreen(page, 'sign-in-expired-link');
+  await page.goto('/');
+  await expect(app.getField('Email')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await app.getField('Email').fill(app.email);
+  await app.getButton('Send link').click();
+  await expect(app.getText('Check your email')).toBeVisible();
+  await captureScreen(page, 'sign-in-check-email');
+
+  await app.getField('6-digit code').fill((await app.readLatestEmail()).code);
+  await expect(app.getField('ZIP code')).toBeVisible();
+  await captureScreen(page, 'onboarding');
+});
+
+test('Home without searches', async ({ app, page }) => {
+  await app.signIn();
+  await expect(app.getText('Scan or type a VIN to start')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+
+  await app.submitVin('1HGCV1F39KA01234S');
+  await captureScreen(page, 'home-mistyped');
+
+  await app.getButton('Where is my VIN?').click();
+  await captureScreen(page, 'home-vin-help');
+});
+
+test('Home, Report and Decode', async ({ app, page }) => {
+  await app.signIn({ searchedVins: [SAMPLE_VINS.outback, SAMPLE_VINS.f150] });
+  await app.openReport(SAMPLE_VINS.accord);
+  await app.enterNumber('Mileage', '58200');
+  await app.getButton(/^Asking price:/).click();
+  await app.getField('Asking price').fill('20400');
+  await captureScreen(page, 'report-price-sheet');
+  await app.getButton('Done').click();
+  await captureScreen(page, 'report');
+  await captureFullScreen(page, 'report-full');
+
+  await app.getButton('Open Decode').click();
+  await expect(app.getText('Body style')).toBeVisible();
+  await captureFullScreen(page, 'decode');
+
+  await app.restart();
+  await captureScreen(page, 'home');
+});

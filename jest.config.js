@@ -1,0 +1,27 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'lucide-react-native',
+  'standard-navigation',
+  'react-error-boundary',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  // Jest has no XMLHttpRequest, so axios reaches the stub API through Node's HTTP client.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // The first render of a cold run includes transforming React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};
