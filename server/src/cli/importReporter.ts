@@ -15,10 +15,11 @@ function printSummary({ label, rowCount, durationMs, skippedRowCounts = {} }: Im
 
 /** Returns import callbacks that print progress to stderr and summaries to stdout. */
 export function createImportReporter(): ImportReporter {
-  let lastProgressTime = performance.now();
+  let lastProgressTime: number | undefined;
   return {
     onWait: () => console.error('Waiting for another import to finish'),
     onProgress({ fileName, byteCount }) {
+      lastProgressTime ??= performance.now();
       if (performance.now() - lastProgressTime >= PROGRESS_INTERVAL_MS) {
         lastProgressTime = performance.now();
         console.error(`${fileName}: read ${Math.round(byteCount / 1e6)} MB`);

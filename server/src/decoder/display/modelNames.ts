@@ -43,10 +43,18 @@ export function formatMake({ make, model }: VpicNames): string {
   return SCION_PREFIX.test(model) ? 'Scion' : toMakeCase(removeParentheticals(make));
 }
 
-export function formatModel({ model, series, trim }: VpicNames): string {
+/** The Polestar model "Polestar 2" becomes "2", because the make is displayed before it. */
+function removeMakePrefix(names: VpicNames): string {
+  const prefix = `${formatMake(names).toLowerCase()} `;
+  return names.model.toLowerCase().startsWith(prefix)
+    ? names.model.slice(prefix.length)
+    : names.model;
+}
+
+export function formatModel(names: VpicNames): string {
+  const { model, series, trim } = names;
   const name =
-    normalizeName(removeParentheticals(model).replace(SCION_PREFIX, '').replace(/ ?, ?/g, ' / ')) ||
-    model;
+    normalizeName(removeParentheticals(removeMakePrefix(names)).replace(/ ?, ?/g, ' / ')) || model;
   const [, baseName, heavyDutySuffix = ''] = MODELS_WITH_PAYLOAD_CLASS.exec(name) ?? [];
   if (!baseName) {
     return name;

@@ -9,6 +9,7 @@ const SPELLINGS = [
   'Electric',
   'EX-L',
   'FHEV',
+  'GranTurismo',
   'IROC',
   'Line',
   'LXi',
@@ -62,6 +63,7 @@ export const PHRASE_SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/\bSuper charged/i, 'Supercharged'],
   [/ ?Bi-T(?:urbo)?\b/i, ' Biturbo'],
   [/\b(Grand|Trans) AM\b/, '$1 Am'],
+  [/\b([sx]Drive) e?(?=\d)/, '$1'],
   [/-(V\d)$/, ' $1'],
   [/\bTown and Country/i, 'Town & Country'],
 ];

@@ -18,18 +18,23 @@ const NOISE_PATTERNS = [
 
 const TOYOTA_CHASSIS_CODE =
   /\b(?:[A-Z]{2,4}\d{2,3}L)+\b|\b[A-Z]{3,4}\d{2,3}(?=\/[A-Z]{3,4}\d)|\b\d\dL\b/g;
+const KOREAN_GRADE_CODE = /\b(?:JSL|TAX)\b/g;
 const SPRINTER_BODY_CODE = /\b(?:[CP][23]500|[23]500[CW]|907)\b/g;
 
 /** Chassis codes, sales codes and the names of a trim outside the US, by make. */
 const MAKE_NOISE_PATTERNS: Record<string, RegExp[]> = {
+  'ASTON MARTIN': [/\bAM\d+\b/g],
   BMW: [/\bSA\b/g],
   DODGE: [SPRINTER_BODY_CODE, /\bD[A-Z\d]\d\b/g],
   FREIGHTLINER: [SPRINTER_BODY_CODE],
+  HYUNDAI: [KOREAN_GRADE_CODE],
   JEEP: [/"?\b(?:TJ|Longitude|North(?! Edition)|Open Body)\b"?/g],
+  KIA: [KOREAN_GRADE_CODE],
   LEXUS: [TOYOTA_CHASSIS_CODE],
   MAZDA: [/\/ ?G[STX]\b/g],
   'MERCEDES-BENZ': [SPRINTER_BODY_CODE, / (?:129|140|202|210)$/g],
   PORSCHE: [/\bType (?:9\w\w|[A-Z]\d\w?)\b/g],
+  'ROLLS-ROYCE': [/\bRR\d+\b/g],
   'SPRINTER (DODGE OR FREIGHTLINER)': [SPRINTER_BODY_CODE],
   SUBARU: [/\bOBK\b/g],
   TOYOTA: [TOYOTA_CHASSIS_CODE],
