@@ -52,6 +52,7 @@ export const STUB_HEADER: ReportHeader = {
   asOf: '2027-01-04',
   photoId: null,
   paintHex: null,
+  typicalMileage: 96000,
   inputs: {
     mileage: null,
     askingPrice: null,

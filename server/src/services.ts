@@ -50,7 +50,7 @@ export function createServices(dependencies: AppDependencies): Services {
     ...stores,
     profiles,
     reportAccess,
-    reportHeaders: createReportHeaderService({ ...stores, reports }),
+    reportHeaders: createReportHeaderService({ ...dependencies, ...stores, reports }),
     reports,
     searches: createSearchService({ ...dependencies, ...stores, reportAccess }),
     signIn: createSignInService({ ...dependencies, ...stores, profiles }),

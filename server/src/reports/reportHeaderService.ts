@@ -1,3 +1,5 @@
+import type { Clock } from '../clock.ts';
+import { getTypicalMileage } from '../market/valuation/getTypicalMileage.ts';
 import type { SavedReportStore } from '../saved/savedReportStore.ts';
 import type { ReportInputsStore } from './reportInputsStore.ts';
 import type { ReportHeader } from './reportSchemas.ts';
@@ -9,23 +11,27 @@ export interface ReportHeaderService {
 }
 
 interface ReportHeaderDependencies {
+  clock: Clock;
   reportInputs: ReportInputsStore;
   reports: ReportService;
   savedReports: SavedReportStore;
 }
 
 export function createReportHeaderService({
+  clock,
   reportInputs,
   reports,
   savedReports,
 }: ReportHeaderDependencies): ReportHeaderService {
   return {
     getHeader(userId, vin) {
+      const vehicle = reports.requireVehicle(vin);
       return {
-        vehicle: reports.requireVehicle(vin),
+        vehicle,
         ...reports.requireDecodeSource(),
         photoId: null,
         paintHex: null,
+        typicalMileage: getTypicalMileage(vehicle.year, clock()),
         inputs: reportInputs.getInputs(userId, vin),
         savedLabel: savedReports.findSavedLabel(userId, vin) ?? null,
       };

@@ -17,6 +17,7 @@ export const reportHeaderSchema = z
     asOf: z.string().describe('The ISO 8601 date of that source.'),
     photoId: z.string().nullable(),
     paintHex: z.string().nullable(),
+    typicalMileage: z.int().describe("The mileage assumed for the vehicle's age."),
     inputs: reportInputsSchema,
     savedLabel: z.string().nullable().describe('Null when the report is not saved.'),
   })
