@@ -1,5 +1,17 @@
+import { complaintsSection } from '../government/complaints/complaintsSection.ts';
+import { fuelEconomySection } from '../government/fuelEconomy/fuelEconomySection.ts';
+import { investigationsSection } from '../government/investigations/investigationsSection.ts';
+import { recallsSection } from '../government/recalls/recallsSection.ts';
+import { safetyRatingsSection } from '../government/safetyRatings/safetyRatingsSection.ts';
 import { marketSection } from '../market/marketSection.ts';
 import type { Section } from './defineSection.ts';
 
 /** Every report section. Each gets a route, an OpenAPI path and a name in `print-report`. */
-export const SECTIONS: readonly Section[] = [marketSection];
+export const SECTIONS: readonly Section[] = [
+  fuelEconomySection,
+  recallsSection,
+  complaintsSection,
+  investigationsSection,
+  safetyRatingsSection,
+  marketSection,
+];
