@@ -3,7 +3,9 @@ import { fuelEconomySection } from '../government/fuelEconomy/fuelEconomySection
 import { investigationsSection } from '../government/investigations/investigationsSection.ts';
 import { recallsSection } from '../government/recalls/recallsSection.ts';
 import { safetyRatingsSection } from '../government/safetyRatings/safetyRatingsSection.ts';
+import { listingsSection } from '../market/listings/listingsSection.ts';
 import { marketSection } from '../market/marketSection.ts';
+import { paintSection } from '../market/paint/paintSection.ts';
 import type { Section } from './defineSection.ts';
 
 /** Every report section. Each gets a route, an OpenAPI path and a name in `print-report`. */
@@ -14,4 +16,6 @@ export const SECTIONS: readonly Section[] = [
   investigationsSection,
   safetyRatingsSection,
   marketSection,
+  listingsSection,
+  paintSection,
 ];
