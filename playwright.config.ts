@@ -44,6 +44,8 @@ export default defineConfig({
         '--disable-quic',
         '--disable-sync',
         '--no-first-run',
+        // Phones position glyphs without hinting.
+        '--font-render-hinting=none',
       ],
     },
   },

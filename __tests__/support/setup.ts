@@ -1,4 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -15,3 +15,11 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // Replies of the stub API can arrive between a test's awaited steps.
 notifyManager.setNotifyFunction(notify => act(notify));
+
+// The query cache's garbage collection timers would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});

@@ -23,7 +23,7 @@ export function Figure({ value, label, suffix, color }: FigureProps): ReactEleme
           {label}
         </Text>
       )}
-      <Row wrap align="baseline" gap={0} style={styles.valueRow}>
+      <Row wrap align="baseline" gap={8} rowGap={0}>
         <Text preset="numericLarge" color={color}>
           {value}
         </Text>
@@ -35,5 +35,4 @@ export function Figure({ value, label, suffix, color }: FigureProps): ReactEleme
 
 const styles = StyleSheet.create({
   figure: { flexShrink: 1 },
-  valueRow: { columnGap: 8 },
 });

@@ -28,7 +28,7 @@ export function InputTile({ label, value, onPress, isAssumed }: InputTileProps):
         {label}
       </Text>
       <Row gap={4}>
-        <Row wrap align="baseline" gap={0} style={styles.value}>
+        <Row wrap align="baseline" gap={6} rowGap={0} style={styles.value}>
           <Text preset="numeric" color={value === null ? 'accent' : 'foreground'}>
             {value ?? 'Add'}
           </Text>
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.control,
   },
-  value: { flex: 1, columnGap: 6 },
+  value: { flex: 1 },
 });

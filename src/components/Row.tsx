@@ -6,6 +6,8 @@ interface RowProps extends ViewProps {
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   wrap?: boolean;
+  /** The gap between wrapped lines. Defaults to `gap`. */
+  rowGap?: number;
 }
 
 /** Lays out its children horizontally. */
@@ -14,10 +16,11 @@ export function Row({
   align = 'center',
   justify,
   wrap,
+  rowGap = gap,
   style,
   ...viewProps
 }: RowProps): ReactElement {
-  const layout = { gap, alignItems: align, justifyContent: justify };
+  const layout = { columnGap: gap, rowGap, alignItems: align, justifyContent: justify };
   return <View style={[styles.row, layout, wrap && styles.wrap, style]} {...viewProps} />;
 }
 

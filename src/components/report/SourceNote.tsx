@@ -5,9 +5,15 @@ import { formatDate, formatMiles, joinDetails } from '../../utils/format';
 import { Column } from '../Column';
 import { Text } from '../Text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface SourceNoteProps {
   credits: SourceCredit[];
   outdatedParameters?: SectionParameters | null;
+}
+
+function describeCredit({ source, asOf }: SourceCredit): string {
+  return `${source} · ${formatDate(asOf).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 function describeParameters({ zip, mileage }: SectionParameters): string {
@@ -16,7 +22,7 @@ function describeParameters({ zip, mileage }: SectionParameters): string {
 
 /** Names the source and date of the content above it. */
 export function SourceNote({ credits, outdatedParameters }: SourceNoteProps): ReactElement | null {
-  const lines = new Set(credits.map(({ source, asOf }) => `${source} · ${formatDate(asOf)}`));
+  const lines = new Set(credits.map(describeCredit));
   if (lines.size === 0) return null;
 
   return (
