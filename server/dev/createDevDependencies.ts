@@ -1,7 +1,9 @@
 import type { AppDependencies } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
 import type { Mailer } from '../src/mail/mailer.ts';
+import { createPhotoFetcher } from '../src/market/photos/createPhotoFetcher.ts';
 import { openReportDependencies } from '../src/openReportDependencies.ts';
+import { addSamplePhotos } from './samples/listings/samplePhotos.ts';
 
 /** Parallel tests and benchmarks send all their requests from one address. */
 const HIGH_RATE_LIMIT = 10_000_000;
@@ -20,12 +22,14 @@ export function createDevDependencies({
 }: DevSettings): AppDependencies {
   return {
     ...openReportDependencies(dataDirectory),
+    fetchPhoto: addSamplePhotos(createPhotoFetcher()),
     logger: createLogger('warn'),
     mailer,
     publicUrl,
     rateLimits: {
       requestsPerMinute: HIGH_RATE_LIMIT,
       authRequestsPerMinute: HIGH_RATE_LIMIT,
+      photoRequestsPerMinute: HIGH_RATE_LIMIT,
       emailsPerAddress: HIGH_RATE_LIMIT,
     },
     trustedProxies: [],

@@ -7,6 +7,7 @@ import { createRouter } from './http/createRouter.ts';
 import { handleError } from './http/handleError.ts';
 import { ProblemError } from './http/problems.ts';
 import { createRateLimiter } from './http/rateLimits.ts';
+import { createPhotoHandler } from './market/photos/photoRoute.ts';
 import { ROUTES } from './routes.ts';
 import { createServices } from './services.ts';
 
@@ -23,6 +24,12 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet(helmetOptions));
+  // Registered before the general limit, so that scrolling through photos cannot exhaust it.
+  app.get(
+    '/photos/:photoId',
+    createRateLimiter(rateLimits.photoRequestsPerMinute),
+    createPhotoHandler(dependencies),
+  );
   app.use(createRateLimiter(rateLimits.requestsPerMinute));
   app.use('/auth', createRateLimiter(rateLimits.authRequestsPerMinute));
   app.use(express.json({ limit: MAX_BODY_SIZE }));

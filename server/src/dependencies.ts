@@ -5,6 +5,7 @@ import type { Database } from './database/openDatabase.ts';
 import type { Vehicle } from './decoder/vehicleSchema.ts';
 import type { RateLimits } from './http/rateLimits.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PhotoFetcher } from './market/photos/createPhotoFetcher.ts';
 
 /** What a store of user data needs. */
 export interface StoreDependencies {
@@ -20,6 +21,7 @@ export interface ReportDependencies extends StoreDependencies {
 
 /** Everything that an entry point passes to `createApp`. */
 export interface AppDependencies extends ReportDependencies {
+  fetchPhoto: PhotoFetcher;
   logger: Logger;
   mailer: Mailer;
   /** The origin of emailed links, without a trailing slash. */

@@ -7,12 +7,14 @@ import type { AppDependencies } from './dependencies.ts';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimits.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { createPhotoFetcher } from './market/photos/createPhotoFetcher.ts';
 import { openReportDependencies } from './openReportDependencies.ts';
 
 function createDependencies(configuration: Configuration): AppDependencies {
   const { SMTP_USERNAME: user, SMTP_PASSWORD: pass } = configuration;
   return {
     ...openReportDependencies(configuration.DATA_DIRECTORY),
+    fetchPhoto: createPhotoFetcher(),
     logger: createLogger(configuration.LOG_LEVEL),
     mailer: createSmtpMailer({
       host: configuration.SMTP_HOST,

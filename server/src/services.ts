@@ -5,6 +5,7 @@ import { createMagicLinkStore } from './auth/magicLinkStore.ts';
 import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
 import { createSignInService, type SignInService } from './auth/signInService.ts';
 import type { AppDependencies } from './dependencies.ts';
+import { createListingStore } from './market/listings/listingStore.ts';
 import { createReportAccessPolicy, type ReportAccessPolicy } from './reports/reportAccessPolicy.ts';
 import {
   createReportHeaderService,
@@ -35,6 +36,7 @@ export interface Services {
 export function createServices(dependencies: AppDependencies): Services {
   const stores = {
     entitlements: createEntitlementStore(dependencies),
+    listings: createListingStore(dependencies.catalog),
     magicLinks: createMagicLinkStore(dependencies),
     reportInputs: createReportInputsStore(dependencies),
     savedReports: createSavedReportStore(dependencies),

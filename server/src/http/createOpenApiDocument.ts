@@ -4,6 +4,7 @@ import {
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
+import { PHOTO_PATH } from '../market/photos/photoRoute.ts';
 import type { Route } from './defineRoute.ts';
 import { PROBLEM_TYPES, type ProblemCode, problemSchema } from './problems.ts';
 
@@ -15,6 +16,7 @@ export function createOpenApiDocument(routes: readonly Route[]): OpenApiDocument
   for (const route of routes) {
     registry.registerPath(describeRoute(route));
   }
+  registry.registerPath(PHOTO_PATH);
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Lotlight API', version: '1.0.0' },

@@ -57,7 +57,8 @@ export function definePublicRoute<Schemas extends RequestSchemas, ResponseSchema
   };
 }
 
-function parseRequest<Schema extends z.ZodType>(
+/** Throws `invalidRequest` unless `request` matches `schema`. */
+export function parseRequest<Schema extends z.ZodType>(
   { params, query, headers, body }: Request,
   schema: Schema,
 ): z.output<Schema> {

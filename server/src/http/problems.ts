@@ -15,6 +15,7 @@ export const PROBLEM_TYPES = {
   tooManyAttempts: { status: 429, title: 'Too many incorrect sign-in codes were entered.' },
   rateLimited: { status: 429, title: 'Too many requests were sent.' },
   internalError: { status: 500, title: 'The server failed to handle the request.' },
+  photoUnavailable: { status: 502, title: 'The photo could not be loaded from its host.' },
   catalogUnavailable: { status: 503, title: 'The VIN data has not been imported.' },
   mailUnavailable: { status: 503, title: 'The email could not be sent.' },
   sectionFailed: { status: 503, title: 'The report section could not be read.' },

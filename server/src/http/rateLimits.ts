@@ -7,6 +7,8 @@ export interface RateLimits {
   requestsPerMinute: number;
   /** Per client IP address, under `/auth`. */
   authRequestsPerMinute: number;
+  /** Per client IP address, under `/photos`. Not counted in `requestsPerMinute`. */
+  photoRequestsPerMinute: number;
   /** Per recipient, within the lifetime of a sign-in link. */
   emailsPerAddress: number;
 }
@@ -15,6 +17,7 @@ export interface RateLimits {
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   requestsPerMinute: 1200,
   authRequestsPerMinute: 20,
+  photoRequestsPerMinute: 1200,
   emailsPerAddress: 5,
 };
 

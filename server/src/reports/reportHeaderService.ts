@@ -1,5 +1,7 @@
 import type { Clock } from '../clock.ts';
 import { getTypicalMileage } from '../market/valuation/getTypicalMileage.ts';
+import { getVehicleAppearance } from '../market/listings/getVehicleAppearance.ts';
+import type { ListingStore } from '../market/listings/listingStore.ts';
 import type { SavedReportStore } from '../saved/savedReportStore.ts';
 import type { ReportInputsStore } from './reportInputsStore.ts';
 import type { ReportHeader } from './reportSchemas.ts';
@@ -12,6 +14,7 @@ export interface ReportHeaderService {
 
 interface ReportHeaderDependencies {
   clock: Clock;
+  listings: ListingStore;
   reportInputs: ReportInputsStore;
   reports: ReportService;
   savedReports: SavedReportStore;
@@ -19,6 +22,7 @@ interface ReportHeaderDependencies {
 
 export function createReportHeaderService({
   clock,
+  listings,
   reportInputs,
   reports,
   savedReports,
@@ -29,8 +33,7 @@ export function createReportHeaderService({
       return {
         vehicle,
         ...reports.requireDecodeSource(),
-        photoId: null,
-        paintHex: null,
+        ...getVehicleAppearance(listings, vehicle),
         typicalMileage: getTypicalMileage(vehicle.year, clock()),
         inputs: reportInputs.getInputs(userId, vin),
         savedLabel: savedReports.findSavedLabel(userId, vin) ?? null,
