@@ -1,12 +1,14 @@
 import { Command } from 'commander';
 import { createImportCommand } from './cli/importCommand.ts';
 import { createPrintReportCommand } from './cli/printReportCommand.ts';
+import { createSyncCommand } from './cli/syncCommand.ts';
 import { ProblemError } from './http/problems.ts';
 import { ImportError } from './imports/ImportError.ts';
 
 const program = new Command('lotlight')
   .description('Manages the data in DATA_DIRECTORY.')
   .addCommand(createImportCommand())
+  .addCommand(createSyncCommand())
   .addCommand(createPrintReportCommand());
 
 try {
