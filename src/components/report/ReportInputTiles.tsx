@@ -1,7 +1,20 @@
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
 import { ASKING_PRICE_RULE, MILEAGE_RULE } from '../../constants/inputRules';
+import { useTypicalMileage } from '../../hooks/useMileage';
 import { useReportInput } from '../../hooks/useReportInput';
+import { Chip } from '../Chip';
+import { NumberSheet } from '../NumberSheet';
 import { NumberTile } from '../NumberTile';
+
+const FIELDS = {
+  mileage: { label: 'Mileage', hint: 'The odometer reading, in miles.', rule: MILEAGE_RULE },
+  askingPrice: {
+    label: 'Asking price',
+    hint: 'In dollars, before tax and fees.',
+    rule: ASKING_PRICE_RULE,
+  },
+};
 
 interface ReportTileProps {
   vin: string;
@@ -9,12 +22,12 @@ interface ReportTileProps {
 
 export function MileageTile({ vin }: ReportTileProps): ReactElement {
   const [mileage, setMileage] = useReportInput(vin, 'mileage');
+  const typicalMileage = useTypicalMileage(vin);
   return (
     <NumberTile
-      label="Mileage"
-      hint="The odometer reading, in miles."
-      rule={MILEAGE_RULE}
+      {...FIELDS.mileage}
       value={mileage}
+      assumedValue={typicalMileage}
       onChange={setMileage}
     />
   );
@@ -22,13 +35,35 @@ export function MileageTile({ vin }: ReportTileProps): ReactElement {
 
 export function AskingPriceTile({ vin }: ReportTileProps): ReactElement {
   const [askingPrice, setAskingPrice] = useReportInput(vin, 'askingPrice');
+  return <NumberTile {...FIELDS.askingPrice} value={askingPrice} onChange={setAskingPrice} />;
+}
+
+interface MissingInputChipProps extends ReportTileProps {
+  name: keyof typeof FIELDS;
+}
+
+/** Asks for an input from inside a card. Renders nothing once the input has a value. */
+export function MissingInputChip({ vin, name }: MissingInputChipProps): ReactElement | null {
+  const [value, setValue] = useReportInput(vin, name);
+  const [isEditing, setIsEditing] = useState(false);
+  if (value !== null) return null;
+
   return (
-    <NumberTile
-      label="Asking price"
-      hint="In dollars, before tax and fees."
-      rule={ASKING_PRICE_RULE}
-      value={askingPrice}
-      onChange={setAskingPrice}
-    />
+    <>
+      <Chip
+        icon={Plus}
+        tone="accent"
+        label={`Add ${FIELDS[name].label.toLowerCase()}`}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <NumberSheet
+          {...FIELDS[name]}
+          value={null}
+          onChange={setValue}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
   );
 }

@@ -16,7 +16,7 @@ interface VehicleCardProps {
 
 /** The picture and name at the top of the Report. */
 export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
-  const image = useVehicleImage(vehicle.vin);
+  const image = useVehicleImage(vehicle.vin, 'full');
   return (
     <View style={styles.card}>
       <View>
