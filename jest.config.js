@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'react-error-boundary',
+  '@likashefqet',
   'd3-',
   'internmap',
 ];

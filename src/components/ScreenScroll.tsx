@@ -57,7 +57,9 @@ export function ScreenScroll({
 export function ScreenList<Item>({
   onRefresh,
   ...listProps
-}: Omit<FlatListProps<Item>, 'onRefresh'> & RefreshProps): ReactElement {
+}: Omit<FlatListProps<Item>, 'onRefresh'> &
+  RefreshProps &
+  RefAttributes<FlatList<Item>>): ReactElement {
   return <FlatList {...useScrollProps({ onRefresh })} {...listProps} />;
 }
 

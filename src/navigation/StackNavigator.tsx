@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { colors } from '../constants/theme';
 import { DecodeScreen } from '../screens/DecodeScreen';
+import { ListingsScreen } from '../screens/ListingsScreen';
+import { MarketScreen } from '../screens/MarketScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import type { StackRoutes } from './routes';
 import { navigationRef } from './submitVinOnHome';
@@ -21,6 +23,8 @@ export function StackNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Market" component={MarketScreen} />
+        <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,6 +8,7 @@ import {
 import { DecodeSourceNote } from '../components/decode/DecodeSourceNote';
 import { VinSegments } from '../components/decode/VinSegments';
 import { DetailTable } from '../components/DetailTable';
+import { PaintDetails } from '../components/paint/PaintDetails';
 import { DetailScroll } from '../components/report/DetailScroll';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { SectionHeading } from '../components/SectionHeading';
@@ -23,6 +24,7 @@ export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElemen
           {...route.params}
           parts={{
             specifications: <DetailTable rows={listVehicleRows(vehicle)} />,
+            paint: <PaintDetails vehicle={vehicle} />,
             powertrain: (
               <DetailTable title="Engine and drivetrain" rows={listPowertrainRows(vehicle)} />
             ),

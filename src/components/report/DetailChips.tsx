@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartScatter from 'lucide-react-native/icons/chart-scatter';
+import Images from 'lucide-react-native/icons/images';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import type { ReactElement } from 'react';
 import type { DetailRoute } from '../../navigation/routes';
@@ -7,7 +9,9 @@ import { Chip } from '../Chip';
 import { HorizontalScroll } from '../HorizontalScroll';
 
 const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
+  { route: 'Market', icon: ChartScatter },
   { route: 'Decode', icon: ListTree },
+  { route: 'Listings', icon: Images },
 ];
 
 interface DetailChipsProps {

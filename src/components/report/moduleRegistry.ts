@@ -2,12 +2,32 @@ import { powertrainModule } from '../decode/powertrainModule';
 import { safetyEquipmentModule } from '../decode/safetyEquipmentModule';
 import { specificationsModule } from '../decode/specificationsModule';
 import { vinBreakdownModule } from '../decode/vinBreakdownModule';
+import { historyReportsModule } from '../listings/historyReportsModule';
+import { listingHistoryModule } from '../listings/listingHistoryModule';
+import { listingPhotosModule } from '../listings/listingPhotosModule';
+import { mileageCheckModule } from '../listings/mileageCheckModule';
+import { comparablesModule } from '../market/comparablesModule';
+import { localValueModule } from '../market/localValueModule';
+import { marketSummaryModule } from '../market/marketSummaryModule';
+import { nationalValueModule } from '../market/nationalValueModule';
+import { priceCheckModule } from '../market/priceCheckModule';
+import { paintModule } from '../paint/paintModule';
 
 /** Every module by its key, in default order. Stored layouts hold these keys, so none is renamed. */
 export const MODULE_REGISTRY = {
+  priceCheck: priceCheckModule,
+  localValue: localValueModule,
+  comparables: comparablesModule,
   specifications: specificationsModule,
+  marketSummary: marketSummaryModule,
+  nationalValue: nationalValueModule,
+  mileageCheck: mileageCheckModule,
+  listingHistory: listingHistoryModule,
+  listingPhotos: listingPhotosModule,
+  historyReports: historyReportsModule,
   safetyEquipment: safetyEquipmentModule,
   powertrain: powertrainModule,
+  paint: paintModule,
   vinBreakdown: vinBreakdownModule,
 };
 

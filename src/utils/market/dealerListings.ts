@@ -27,3 +27,11 @@ export function describeListingStatus({ isLive, removedAt, seenAt }: DealerListi
     ? `Last seen ${formatDate(seenAt)}`
     : `Removed ${formatDate(removedAt)}`;
 }
+
+/** "Example Motors · Jan 4, 2027" */
+export function describeProvenance({
+  source,
+  seenAt,
+}: Pick<DealerListing, 'source' | 'seenAt'>): string {
+  return `${source} · ${formatDate(seenAt)}`;
+}
