@@ -6,6 +6,7 @@ import { DecodeScreen } from '../screens/DecodeScreen';
 import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
 import { ReportScreen } from '../screens/ReportScreen';
+import { SafetyScreen } from '../screens/SafetyScreen';
 import type { StackRoutes } from './routes';
 import { navigationRef } from './submitVinOnHome';
 import { TabNavigator } from './TabNavigator';
@@ -25,6 +26,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Market" component={MarketScreen} />
         <Stack.Screen name="Listings" component={ListingsScreen} />
+        <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
       </Stack.Navigator>
     </NavigationContainer>

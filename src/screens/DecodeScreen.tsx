@@ -8,8 +8,11 @@ import {
 import { DecodeSourceNote } from '../components/decode/DecodeSourceNote';
 import { VinSegments } from '../components/decode/VinSegments';
 import { DetailTable } from '../components/DetailTable';
+import { EmissionsDetail } from '../components/fuel/EmissionsDetail';
+import { FuelEconomyDetail } from '../components/fuel/FuelEconomyDetail';
 import { PaintDetails } from '../components/paint/PaintDetails';
 import { DetailScroll } from '../components/report/DetailScroll';
+import { DetailSection } from '../components/report/DetailSection';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
@@ -27,6 +30,16 @@ export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElemen
             paint: <PaintDetails vehicle={vehicle} />,
             powertrain: (
               <DetailTable title="Engine and drivetrain" rows={listPowertrainRows(vehicle)} />
+            ),
+            fuelEconomy: (
+              <DetailSection vin={vin} sections={['fuelEconomy']} title="Fuel economy">
+                {() => <FuelEconomyDetail vehicle={vehicle} />}
+              </DetailSection>
+            ),
+            emissions: (
+              <DetailSection vin={vin} sections={['fuelEconomy']} title="Emissions">
+                {() => <EmissionsDetail vehicle={vehicle} />}
+              </DetailSection>
             ),
             vinBreakdown: (
               <>

@@ -8,6 +8,7 @@ import { ReportLoader } from '../components/report/ReportLoader';
 import { VehicleCard } from '../components/report/VehicleCard';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { Row } from '../components/Row';
+import { RecallAdvisories } from '../components/safety/RecallAdvisories';
 import { ScreenList } from '../components/ScreenScroll';
 import { SectionHeading } from '../components/SectionHeading';
 import { useRefreshReport } from '../hooks/useRefreshReport';
@@ -42,6 +43,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
             }
             ListHeaderComponent={
               <Column>
+                <RecallAdvisories vin={vin} />
                 <VehicleCard vehicle={vehicle} />
                 <Row>
                   <MileageTile vin={vin} />

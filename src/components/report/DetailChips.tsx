@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import Images from 'lucide-react-native/icons/images';
 import ListTree from 'lucide-react-native/icons/list-tree';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import type { DetailRoute } from '../../navigation/routes';
 import { Chip } from '../Chip';
@@ -10,6 +11,7 @@ import { HorizontalScroll } from '../HorizontalScroll';
 
 const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
   { route: 'Market', icon: ChartScatter },
+  { route: 'Safety', icon: ShieldCheck },
   { route: 'Decode', icon: ListTree },
   { route: 'Listings', icon: Images },
 ];

@@ -1,7 +1,8 @@
 import { powertrainModule } from '../decode/powertrainModule';
-import { safetyEquipmentModule } from '../decode/safetyEquipmentModule';
 import { specificationsModule } from '../decode/specificationsModule';
 import { vinBreakdownModule } from '../decode/vinBreakdownModule';
+import { emissionsModule } from '../fuel/emissionsModule';
+import { fuelEconomyModule } from '../fuel/fuelEconomyModule';
 import { historyReportsModule } from '../listings/historyReportsModule';
 import { listingHistoryModule } from '../listings/listingHistoryModule';
 import { listingPhotosModule } from '../listings/listingPhotosModule';
@@ -12,22 +13,35 @@ import { marketSummaryModule } from '../market/marketSummaryModule';
 import { nationalValueModule } from '../market/nationalValueModule';
 import { priceCheckModule } from '../market/priceCheckModule';
 import { paintModule } from '../paint/paintModule';
+import { complaintsModule } from '../safety/complaintsModule';
+import { crashTestsModule } from '../safety/crashTestsModule';
+import { investigationsModule } from '../safety/investigationsModule';
+import { recallsModule } from '../safety/recallsModule';
+import { safetyEquipmentModule } from '../safety/safetyEquipmentModule';
+import { safetyModule } from '../safety/safetyModule';
 
 /** Every module by its key, in default order. Stored layouts hold these keys, so none is renamed. */
 export const MODULE_REGISTRY = {
   priceCheck: priceCheckModule,
   localValue: localValueModule,
+  recalls: recallsModule,
+  safety: safetyModule,
   comparables: comparablesModule,
   specifications: specificationsModule,
+  fuelEconomy: fuelEconomyModule,
+  complaints: complaintsModule,
   marketSummary: marketSummaryModule,
   nationalValue: nationalValueModule,
   mileageCheck: mileageCheckModule,
   listingHistory: listingHistoryModule,
   listingPhotos: listingPhotosModule,
   historyReports: historyReportsModule,
+  crashTests: crashTestsModule,
   safetyEquipment: safetyEquipmentModule,
+  investigations: investigationsModule,
   powertrain: powertrainModule,
   paint: paintModule,
+  emissions: emissionsModule,
   vinBreakdown: vinBreakdownModule,
 };
 

@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
-import { joinDetails } from '../../utils/format';
+import { formatCount } from '../../utils/format';
+import { DecodeSourceNote } from '../decode/DecodeSourceNote';
 import { Figure } from '../Figure';
 import { Pill } from '../Pill';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { SectionPlaceholder } from '../report/SectionPlaceholder';
 import { Row } from '../Row';
-import { DecodeSourceNote } from './DecodeSourceNote';
+import { Text } from '../Text';
 
 const MAX_PILL_COUNT = 4;
 
@@ -23,16 +24,27 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
   const unlistedCount = standardFeatures.length - MAX_PILL_COUNT;
   return (
     <>
-      <Figure
-        value={String(safetyFeatures.length)}
-        suffix={joinDetails(['reported', optionalCount > 0 && `${optionalCount} optional`])}
-      />
-      <Row wrap gap={6}>
-        {standardFeatures.slice(0, MAX_PILL_COUNT).map(({ name }) => (
-          <Pill key={name} icon={Check} tone="success" label={name} />
-        ))}
-        {unlistedCount > 0 && <Pill label={`+${unlistedCount} standard`} />}
-      </Row>
+      {standardFeatures.length > 0 && (
+        <>
+          <Figure
+            value={String(standardFeatures.length)}
+            suffix={
+              standardFeatures.length === 1 ? 'standard feature listed' : 'standard features listed'
+            }
+          />
+          <Row wrap gap={6}>
+            {standardFeatures.slice(0, MAX_PILL_COUNT).map(({ name }) => (
+              <Pill key={name} icon={Check} tone="success" label={name} />
+            ))}
+            {unlistedCount > 0 && <Pill label={`${unlistedCount} more`} />}
+          </Row>
+        </>
+      )}
+      {optionalCount > 0 && (
+        <Text color="foregroundMuted">
+          It may also have {formatCount(optionalCount, 'optional feature')}. Check in person.
+        </Text>
+      )}
       <DecodeSourceNote vin={vehicle.vin} />
     </>
   );

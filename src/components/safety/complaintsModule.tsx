@@ -1,0 +1,40 @@
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import type { ReactElement } from 'react';
+import { formatDate, formatInteger } from '../../utils/format';
+import { Figure } from '../Figure';
+import { defineModule, type ModuleCardProps } from '../report/defineModule';
+import { Text } from '../Text';
+import { ComplaintYearsChart } from './ComplaintYearsChart';
+import { NoComplaints } from './NoComplaints';
+
+function ComplaintsCard({ vehicle, complaints }: ModuleCardProps<'complaints'>): ReactElement {
+  const { totalCount, groups, modelYears } = complaints;
+  if (totalCount === 0) return <NoComplaints complaints={complaints} />;
+
+  const [largestGroup] = groups;
+  return (
+    <>
+      <Figure
+        value={formatInteger(totalCount)}
+        suffix={`filed since ${formatDate(complaints.periodStart, 'monthAndYear')}`}
+      />
+      {modelYears.length > 1 && (
+        <ComplaintYearsChart modelYears={modelYears} vehicleYear={vehicle.year} height={56} />
+      )}
+      {largestGroup && (
+        <Text color="foregroundMuted">
+          Most reported for the {vehicle.year} model:{' '}
+          <Text preset="bodyBold">{largestGroup.component}</Text>
+        </Text>
+      )}
+    </>
+  );
+}
+
+export const complaintsModule = defineModule({
+  title: 'Owner complaints',
+  icon: MessageSquareWarning,
+  sections: ['complaints'],
+  Card: ComplaintsCard,
+  detailRoute: 'Safety',
+});
