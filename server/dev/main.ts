@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { createDevApp } from './createDevApp.ts';
 import { createDevDependencies } from './createDevDependencies.ts';
 import { startMailbox } from './mailbox.ts';
+import { SAMPLE_REFRESH_HOURS } from './samples/listings/seedListings.ts';
 import { seedCatalog } from './samples/seedCatalog.ts';
 
 // The /dev routes let anyone sign in as any user, so other machines are served only with HOST set.
@@ -13,6 +15,8 @@ const dataDirectory =
 const publicUrl = process.env.PUBLIC_URL || `http://${host}:${port}`;
 
 await seedCatalog(dataDirectory);
+// Keeps the sample listings live while the server runs.
+setInterval(() => seedCatalog(dataDirectory), hoursToMilliseconds(SAMPLE_REFRESH_HOURS)).unref();
 const mailbox = await startMailbox();
 const dependencies = createDevDependencies({ dataDirectory, publicUrl, mailer: mailbox.mailer });
 

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { createImportListingsCommand, createRemoveFeedCommand } from './cli/feedCommands.ts';
 import { createImportCommand } from './cli/importCommand.ts';
 import { createPrintReportCommand } from './cli/printReportCommand.ts';
 import { createSyncCommand } from './cli/syncCommand.ts';
@@ -8,6 +9,8 @@ import { ImportError } from './imports/ImportError.ts';
 const program = new Command('lotlight')
   .description('Manages the data in DATA_DIRECTORY.')
   .addCommand(createImportCommand())
+  .addCommand(createImportListingsCommand())
+  .addCommand(createRemoveFeedCommand())
   .addCommand(createSyncCommand())
   .addCommand(createPrintReportCommand());
 

@@ -5,11 +5,15 @@ export type ImportReporter = Required<Pick<ImportOptions, 'onWait' | 'onProgress
 
 const PROGRESS_INTERVAL_MS = 2000;
 
-function printSummary({ label, rowCount, durationMs, skippedRowCounts = {} }: ImportSummary): void {
+function printSummary(summary: ImportSummary): void {
+  const { label, rowCount, durationMs, skippedRowCounts = {}, warningCounts = {} } = summary;
   const seconds = (durationMs / 1000).toFixed(1);
   console.log(`${label}: imported ${rowCount.toLocaleString('en-US')} rows in ${seconds} s`);
   for (const [reason, count] of Object.entries(skippedRowCounts)) {
     console.log(`  skipped ${count.toLocaleString('en-US')}: ${reason}`);
+  }
+  for (const [warning, count] of Object.entries(warningCounts)) {
+    console.log(`  kept ${count.toLocaleString('en-US')}: ${warning}`);
   }
 }
 

@@ -1,5 +1,15 @@
 import { vpicSource } from '../decoder/import/vpicSource.ts';
+import { decodeListings } from '../market/feeds/decodeListings.ts';
 import type { FileSource } from './fileSource.ts';
 
+const vpicWithListingsSource: FileSource = {
+  ...vpicSource,
+  async importFiles(catalog, files) {
+    const counts = await vpicSource.importFiles(catalog, files);
+    decodeListings(catalog, new Date());
+    return counts;
+  },
+};
+
 /** Every source that the `import` command recognizes, in import order. */
-export const FILE_SOURCES: readonly FileSource[] = [vpicSource];
+export const FILE_SOURCES: readonly FileSource[] = [vpicWithListingsSource];

@@ -9,6 +9,8 @@ export interface ImportCounts {
   rowCount: number;
   /** The number of rows left out, by reason. */
   skippedRowCounts?: Record<string, number>;
+  /** The number of rows imported with a limitation, by limitation. */
+  warningCounts?: Record<string, number>;
 }
 
 export interface ImportSummary extends ImportCounts, CatalogSource {

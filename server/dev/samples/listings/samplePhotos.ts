@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import type { PhotoFetcher } from '../../../src/market/photos/createPhotoFetcher.ts';
 
-export type SampleArt = 'sedan' | 'suv' | 'wagon' | 'pickup' | 'hatchback';
+export type SampleArt = 'sedan' | 'coupe' | 'suv' | 'wagon' | 'pickup' | 'hatchback';
 
 const PHOTO_URL_PATTERN = /^https:\/\/photos\.example\.com\/([a-z]+)\/([0-9A-F]{6})\/(\d)\.png$/;
 
@@ -10,9 +10,9 @@ const PHOTO_URL_PATTERN = /^https:\/\/photos\.example\.com\/([a-z]+)\/([0-9A-F]{
 const VIEWS = [
   { viewBox: '-42 -56 564 376', isMirrored: false },
   { viewBox: '-42 -56 564 376', isMirrored: true },
-  { viewBox: '190 14 306 204', isMirrored: false },
-  { viewBox: '-16 14 306 204', isMirrored: false },
-  { viewBox: '296 88 180 120', isMirrored: false },
+  { viewBox: '190 24 306 204', isMirrored: false },
+  { viewBox: '-16 24 306 204', isMirrored: false },
+  { viewBox: '296 92 180 120', isMirrored: false },
 ];
 
 export const SAMPLE_VIEW_COUNT = VIEWS.length;

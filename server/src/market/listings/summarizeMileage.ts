@@ -3,10 +3,16 @@ import type { DealerListing, Listings, MileageReading } from './listingsSchema.t
 /** Dealers round odometer readings, so a smaller decrease is not evidence of a rollback. */
 const MILEAGE_TOLERANCE = 1000;
 
-/** Only a listing's latest mileage counts: a decrease within one listing is a corrected typo. */
+/** Returns each mileage with the time at which its listing first showed it, oldest first. */
 function listReadings(dealerListings: DealerListing[]): MileageReading[] {
   return dealerListings
-    .flatMap(({ mileage, source, seenAt }) => (mileage === null ? [] : { mileage, source, seenAt }))
+    .flatMap(({ priceHistory, source }) =>
+      priceHistory.flatMap(({ mileage, seenAt }, index) =>
+        mileage === null || mileage === priceHistory[index - 1]?.mileage
+          ? []
+          : { mileage, source, seenAt },
+      ),
+    )
     .toSorted((first, second) => first.seenAt.localeCompare(second.seenAt));
 }
 
