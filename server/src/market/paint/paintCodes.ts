@@ -1,7 +1,8 @@
+import paintTable from './paintCodes.json' with { type: 'json' };
 import type { PaintColor } from './paintSchema.ts';
 
-const PAINT_CODES_BY_MAKE = new Map<string, PaintColor[]>();
+export const PAINT_TABLE_SOURCE = { source: 'Published paint code lists', asOf: paintTable.asOf };
 
 export function listPaintCodes(make: string): PaintColor[] {
-  return PAINT_CODES_BY_MAKE.get(make.toUpperCase()) ?? [];
+  return paintTable.groups.find(group => group.makes.includes(make.toUpperCase()))?.colors ?? [];
 }

@@ -3,11 +3,9 @@ import { defineSection } from '../../reports/defineSection.ts';
 import { LISTINGS_SOURCE } from '../feeds/listingsSource.ts';
 import { createListingStore } from '../listings/listingStore.ts';
 import { createPaletteReader } from './createPaletteReader.ts';
-import { listPaintCodes } from './paintCodes.ts';
+import { listPaintCodes, PAINT_TABLE_SOURCE } from './paintCodes.ts';
 import { type Paint, paintSchema } from './paintSchema.ts';
 import { findPaintListing, resolvePaint } from './resolvePaint.ts';
-
-const PAINT_TABLE_SOURCE = { source: 'Lotlight paint code table', asOf: '2027-01-08' };
 
 export const paintSection = defineSection({
   name: 'paint',
