@@ -1,8 +1,9 @@
 import { Command } from 'commander';
-import { openDatabase } from '../database/openDatabase.ts';
 import { ImportError } from '../imports/ImportError.ts';
+import { syncFeeds } from '../market/feeds/syncFeeds.ts';
+import { openReportDependencies } from '../openReportDependencies.ts';
 import { listGovernmentSources, OFFICIAL_ORIGINS } from '../sync/governmentSources.ts';
-import { type SyncResult, syncSources } from '../sync/syncSources.ts';
+import { type SyncOptions, type SyncResult, syncSources } from '../sync/syncSources.ts';
 import { createImportReporter } from './importReporter.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
 
@@ -20,13 +21,17 @@ export function createSyncCommand(): Command {
   return new Command('sync')
     .description('download and import every source that has changed; exits with 1 if any fails')
     .action(async () => {
-      const catalog = openDatabase(requireDataDirectory(), 'catalog');
+      const dependencies = openReportDependencies(requireDataDirectory());
       const sources = listGovernmentSources(OFFICIAL_ORIGINS);
-      const results = await syncSources(catalog, sources, {
+      const options: SyncOptions = {
         importOptions: createImportReporter(),
         onStart: ({ label }) => console.error(`${label}: downloading if changed`),
         onResult: printResult,
-      });
+      };
+      const results = [
+        ...(await syncSources(dependencies.catalog, sources, options)),
+        ...(await syncFeeds(dependencies, options)),
+      ];
       if (results.some(result => result.status === 'failed')) {
         process.exitCode = 1;
       }

@@ -10,10 +10,15 @@ export type SyncResult = { label: string } & (
   { status: 'imported' | 'unchanged' } | { status: 'failed'; error: unknown }
 );
 
+export interface SyncTask {
+  label: string;
+  run: () => Promise<'imported' | 'unchanged'>;
+}
+
 export interface SyncOptions {
   downloadLimits?: DownloadLimits;
   importOptions?: ImportOptions;
-  onStart?: (source: RemoteSource) => void;
+  onStart?: (task: Pick<SyncTask, 'label'>) => void;
   onResult?: (result: SyncResult) => void;
 }
 
@@ -64,21 +69,30 @@ function syncSource(
   });
 }
 
-/** Downloads and imports each changed source in turn. One failure does not stop the others. */
-export async function syncSources(
-  catalog: Database,
-  sources: RemoteSource[],
-  options: SyncOptions = {},
-): Promise<SyncResult[]> {
+/** Runs `tasks` in turn. One failure does not stop the others. */
+export async function runSyncTasks(tasks: SyncTask[], options: SyncOptions): Promise<SyncResult[]> {
   const results: SyncResult[] = [];
-  for (const source of sources) {
-    options.onStart?.(source);
-    const result = await syncSource(catalog, source, options).then<SyncResult, SyncResult>(
-      status => ({ label: source.label, status }),
-      error => ({ label: source.label, status: 'failed', error }),
+  for (const { label, run } of tasks) {
+    options.onStart?.({ label });
+    const result = await run().then<SyncResult, SyncResult>(
+      status => ({ label, status }),
+      error => ({ label, status: 'failed', error }),
     );
     options.onResult?.(result);
     results.push(result);
   }
   return results;
+}
+
+/** Downloads and imports each of `sources` that has changed. */
+export function syncSources(
+  catalog: Database,
+  sources: RemoteSource[],
+  options: SyncOptions = {},
+): Promise<SyncResult[]> {
+  const tasks = sources.map(source => ({
+    label: source.label,
+    run: () => syncSource(catalog, source, options),
+  }));
+  return runSyncTasks(tasks, options);
 }
