@@ -1,11 +1,22 @@
-import { defineSection } from '../../reports/defineSection.ts';
-import { fuelEconomySchema } from './fuelEconomySchema.ts';
+import { defineGovernmentSection, type GovernmentRequest } from '../defineGovernmentSection.ts';
+import { type FuelEconomy, fuelEconomySchema } from './fuelEconomySchema.ts';
+import { fuelEconomySource } from './fuelEconomySource.ts';
+import { labelConfigurations } from './labelConfigurations.ts';
 
-export const fuelEconomySection = defineSection({
-  name: 'fuelEconomy',
+function readFuelEconomy({ epaRows }: GovernmentRequest): FuelEconomy | null {
+  const configurations = labelConfigurations(epaRows).sort(
+    (first, second) => second.mpgCombined - first.mpgCombined || first.id - second.id,
+  );
+  const median = configurations[Math.floor(configurations.length / 2)];
+  if (!median) return null;
+  const { id, mpgCity, mpgHighway, mpgCombined } = median;
+  return { mpgCity, mpgHighway, mpgCombined, defaultConfigurationId: id, configurations };
+}
+
+export const fuelEconomySection = defineGovernmentSection({
+  source: fuelEconomySource,
   dataSchema: fuelEconomySchema,
-  createReader: () => () => ({
-    status: 'unavailable',
-    reason: 'This data has not been loaded yet.',
-  }),
+  unmatchedReason:
+    'We found no EPA rating for this vehicle. Heavy-duty trucks and vans are not rated.',
+  createReader: () => readFuelEconomy,
 });

@@ -1,11 +1,59 @@
-import { defineSection } from '../../reports/defineSection.ts';
-import { recallsSchema } from './recallsSchema.ts';
+import { eq, sql } from 'drizzle-orm';
+import { recallCampaigns, recallModels } from '../../database/catalogSchema/government.ts';
+import type { Database } from '../../database/openDatabase.ts';
+import { listDistinct } from '../collections.ts';
+import {
+  defineGovernmentSection,
+  type GovernmentReader,
+  isAbsenceCertain,
+} from '../defineGovernmentSection.ts';
+import { type Recall, type Recalls, recallsSchema } from './recallsSchema.ts';
+import { type RecallPeriod, recallsSource } from './recallsSource.ts';
 
-export const recallsSection = defineSection({
-  name: 'recalls',
+/** Model year 2010 went on sale in 2009, so it can have recalls in both files. */
+const LAST_MODEL_YEAR_BEFORE_SPLIT = 2010;
+
+function compareRecalls(first: Recall, second: Recall): number {
+  return (
+    (second.reportDate ?? '').localeCompare(first.reportDate ?? '') ||
+    second.campaignNumber.localeCompare(first.campaignNumber)
+  );
+}
+
+function createReader(catalog: Database): GovernmentReader<Recalls> {
+  const selectCampaign = catalog
+    .select({ recall: recallCampaigns.recall })
+    .from(recallCampaigns)
+    .where(eq(recallCampaigns.campaignNumber, sql.placeholder('campaignNumber')))
+    .prepare();
+  const selectPeriodRow = catalog
+    .select()
+    .from(recallModels)
+    .where(eq(recallModels.period, sql.placeholder('period')))
+    .prepare();
+
+  function hasEveryFile(year: number): boolean {
+    const periods: RecallPeriod[] =
+      year > LAST_MODEL_YEAR_BEFORE_SPLIT ? ['POST_2010'] : ['PRE_2010', 'POST_2010'];
+    return periods.every(period => selectPeriodRow.get({ period }));
+  }
+
+  return request => {
+    const { identity, resolver } = request;
+    const rows = resolver.indexes.recalls.findRows(identity);
+    const recalls = listDistinct(rows.map(row => row.campaignNumber)).flatMap(
+      campaignNumber => selectCampaign.get({ campaignNumber })?.recall ?? [],
+    );
+    const isReportable =
+      recalls.length > 0 || (hasEveryFile(identity.year) && isAbsenceCertain(request, 'recalls'));
+    return isReportable ? { recalls: recalls.sort(compareRecalls) } : null;
+  };
+}
+
+export const recallsSection = defineGovernmentSection({
+  source: recallsSource,
   dataSchema: recallsSchema,
-  createReader: () => () => ({
-    status: 'unavailable',
-    reason: 'This data has not been loaded yet.',
-  }),
+  unmatchedReason:
+    "We couldn't match this vehicle in NHTSA's recall records. Check its VIN at nhtsa.gov/recalls.",
+  createReader,
 });
