@@ -1,4 +1,5 @@
 import { openDatabase } from '../../src/database/openDatabase.ts';
+import { seedGovernmentData } from './government/seedGovernmentData.ts';
 import { seedListings } from './listings/seedListings.ts';
 import { seedVpic } from './seedVpic.ts';
 
@@ -7,6 +8,7 @@ export async function seedCatalog(dataDirectory: string): Promise<void> {
   const catalog = openDatabase(dataDirectory, 'catalog');
   try {
     await seedVpic(catalog);
+    await seedGovernmentData(catalog);
     await seedListings(catalog);
   } finally {
     catalog.$client.close();

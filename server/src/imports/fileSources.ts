@@ -1,4 +1,5 @@
 import { vpicSource } from '../decoder/import/vpicSource.ts';
+import { GOVERNMENT_SOURCES } from '../government/governmentSources.ts';
 import { decodeListings } from '../market/feeds/decodeListings.ts';
 import type { FileSource } from './fileSource.ts';
 
@@ -12,4 +13,4 @@ const vpicWithListingsSource: FileSource = {
 };
 
 /** Every source that the `import` command recognizes, in import order. */
-export const FILE_SOURCES: readonly FileSource[] = [vpicWithListingsSource];
+export const FILE_SOURCES: readonly FileSource[] = [vpicWithListingsSource, ...GOVERNMENT_SOURCES];

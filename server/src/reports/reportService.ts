@@ -1,6 +1,8 @@
 import { vpicSource } from '../decoder/import/vpicSource.ts';
 import type { Vehicle } from '../decoder/vehicleSchema.ts';
 import type { ReportDependencies } from '../dependencies.ts';
+import { completeVehicle } from '../government/fuelEconomy/completeVehicle.ts';
+import { getModelResolver } from '../government/modelResolver.ts';
 import { ProblemError } from '../http/problems.ts';
 import { createSourceRegistry } from '../imports/sourceRegistry.ts';
 import type { SectionRequest, SectionResult } from './defineSection.ts';
@@ -37,7 +39,10 @@ export function createReportService(dependencies: ReportDependencies): ReportSer
 
   function findVehicle(vin: string): Vehicle | null {
     requireDecodeSource();
-    return dependencies.decoder.decodeVin(vin);
+    const vehicle = dependencies.decoder.decodeVin(vin);
+    if (!vehicle) return null;
+    const { epaRows } = getModelResolver(dependencies.catalog).resolveVehicle(vehicle);
+    return completeVehicle(vehicle, epaRows);
   }
 
   return {
