@@ -7,7 +7,10 @@ export function getProvenance(listing: StoredListing): { source: string; seenAt:
   return { source: listing.dealerName ?? listing.feedName, seenAt: listing.lastSeenAt };
 }
 
-function getListedAt({ inStockDate, firstSeenAt }: StoredListing): string {
+export function getListedAt({
+  inStockDate,
+  firstSeenAt,
+}: Pick<StoredListing, 'inStockDate' | 'firstSeenAt'>): string {
   // Noon UTC falls on the same calendar date in every US state.
   const inStockAt = inStockDate && `${inStockDate}T12:00:00.000Z`;
   return inStockAt && inStockAt < firstSeenAt ? inStockAt : firstSeenAt;
