@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DetailTable } from '../../src/components/DetailTable';
 import { Text } from '../../src/components/Text';
+import { formatCount } from '../../src/utils/format';
 import { useDevStatus } from './useDevStatus';
 
 export function SourceList(): ReactElement {
@@ -10,7 +11,19 @@ export function SourceList(): ReactElement {
       <Text preset="overline" color="chartViolet">
         Data sources
       </Text>
-      <DetailTable rows={sources.map(({ name, label }) => ({ label: name, value: label }))} />
+      <DetailTable
+        rows={sources.map(({ name, isSample, rowCount }) => ({
+          label: name,
+          value: `${isSample ? 'Sample' : 'Real'} · ${formatCount(rowCount, 'row')}`,
+        }))}
+      />
+      {sources.some(source => source.isSample) && (
+        <Text selectable preset="small" color="foregroundMuted">
+          To replace the government samples with the real files, run{' '}
+          <Text preset="caption">npm run data:sync</Text>. Real listings need a dealer feed: see
+          docs/dealer-feeds.md.
+        </Text>
+      )}
     </>
   );
 }

@@ -22,7 +22,7 @@ function listFuelRows(candidates: EpaConfiguration[]): DetailRow[] {
   const fuelLabels = new Set(candidates.map(({ fuelGrade }) => FUEL_LABELS[fuelGrade]));
   const kwhPer100Miles = formatEpaRange(candidates, ({ electric }) => electric?.kwhPer100Miles);
   return [
-    { label: 'Rated on', value: [...fuelLabels].join(', ') },
+    { label: 'Fuel type', value: [...fuelLabels].join(', ') },
     { label: 'Electricity use', value: kwhPer100Miles && `${kwhPer100Miles} kWh per 100 mi` },
   ];
 }

@@ -20,7 +20,7 @@ export function OverallRating({ stars, isPre2011 }: OverallRatingProps): ReactEl
         subtitle={
           isPre2011
             ? "Tests got tougher in 2011, so older stars don't compare with newer ones."
-            : "NHTSA doesn't test every vehicle. It isn't a bad score."
+            : "That isn't a bad score: NHTSA doesn't run every test on every vehicle."
         }
       />
     );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSectionData } from '../../hooks/useSections';
 import { listAdvisories } from '../../utils/safety/recalls';
 import { Banner } from '../Banner';
@@ -11,10 +12,10 @@ interface RecallAdvisoriesProps {
 
 /** The urgent warnings at the top of the Report. They do not depend on the module layout. */
 export function RecallAdvisories({ vin }: RecallAdvisoriesProps): ReactElement {
-  const recalls = useSectionData(vin, 'recalls')?.recalls ?? [];
+  const advisories = listAdvisories(useSectionData(vin, 'recalls')?.recalls ?? []);
   return (
     <>
-      {listAdvisories(recalls).map(advisory => {
+      {advisories.map((advisory, index) => {
         const { icon, label, advice } = ADVISORY_COPY[advisory];
         return (
           <Banner
@@ -24,10 +25,18 @@ export function RecallAdvisories({ vin }: RecallAdvisoriesProps): ReactElement {
             title={`Urgent recall: ${label}`}
             message={advice}
           >
-            <RecallCheckButton vin={vin} />
+            {index === advisories.length - 1 && (
+              <View style={styles.action}>
+                <RecallCheckButton vin={vin} />
+              </View>
+            )}
           </Banner>
         );
       })}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginVertical: 4 },
+});

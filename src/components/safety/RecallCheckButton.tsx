@@ -30,7 +30,7 @@ export function RecallCheckButton({ vin }: RecallCheckButtonProps): ReactElement
       variant="secondary"
       icon={ExternalLink}
       label="Copy VIN, check at NHTSA"
-      onPress={() => void openRecallCheck()}
+      onPress={openRecallCheck}
     />
   );
 }

@@ -25,7 +25,7 @@ export function SafetyEquipmentTable({ vehicle }: SafetyEquipmentTableProps): Re
       <Note>
         {safetyFeatures.length === 0
           ? "The maker didn't report safety equipment for this VIN."
-          : 'As the maker reported it, so the list may be incomplete. Look for optional items on the vehicle itself.'}
+          : "The maker's own list, which may be incomplete. Check optional items in person."}
       </Note>
       {categories.map(category => (
         <Column key={category} gap={8}>

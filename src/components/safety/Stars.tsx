@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Rating } from 'react-native-ratings';
 import { colors } from '../../constants/theme';
 import { Text } from '../Text';
@@ -36,6 +36,20 @@ export function Stars({ stars, size = 18 }: StarsProps): ReactElement {
         ratingBackgroundColor={colors.outlineStrong}
         tintColor={colors.card}
       />
+      {Array.from({ length: MAX_STARS }, (_, index) => (
+        <View key={index} style={[styles.edgeCover, { left: index * size - 1, width: size + 2 }]} />
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // At a fractional pixel ratio the fill shows through the antialiased edges of each mask.
+  edgeCover: {
+    position: 'absolute',
+    top: -1,
+    bottom: -1,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+});

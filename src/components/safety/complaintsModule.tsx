@@ -19,12 +19,16 @@ function ComplaintsCard({ vehicle, complaints }: ModuleCardProps<'complaints'>):
         suffix={`filed since ${formatDate(complaints.periodStart, 'monthAndYear')}`}
       />
       {modelYears.length > 1 && (
-        <ComplaintYearsChart modelYears={modelYears} vehicleYear={vehicle.year} height={56} />
+        <Column gap={6}>
+          <Text preset="overline" color="foregroundMuted">
+            By model year
+          </Text>
+          <ComplaintYearsChart modelYears={modelYears} vehicleYear={vehicle.year} height={56} />
+        </Column>
       )}
       {largestGroup && (
         <Text color="foregroundMuted">
-          Most reported for the {vehicle.year} model:{' '}
-          <Text preset="bodyBold">{largestGroup.component}</Text>
+          Most reported: <Text preset="bodyBold">{largestGroup.component}</Text>
         </Text>
       )}
     </>

@@ -1,16 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
+import { colors } from '../../constants/theme';
 import { formatCount } from '../../utils/format';
+import { Column } from '../Column';
 import { DecodeSourceNote } from '../decode/DecodeSourceNote';
 import { Figure } from '../Figure';
-import { Pill } from '../Pill';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { SectionPlaceholder } from '../report/SectionPlaceholder';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
-const MAX_PILL_COUNT = 4;
+const MAX_LISTED_COUNT = 4;
 
 function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
   const { safetyFeatures } = vehicle;
@@ -21,7 +22,7 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
 
   const standardFeatures = safetyFeatures.filter(feature => feature.availability === 'standard');
   const optionalCount = safetyFeatures.length - standardFeatures.length;
-  const unlistedCount = standardFeatures.length - MAX_PILL_COUNT;
+  const unlistedCount = standardFeatures.length - MAX_LISTED_COUNT;
   return (
     <>
       {standardFeatures.length > 0 && (
@@ -32,12 +33,21 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
               standardFeatures.length === 1 ? 'standard feature listed' : 'standard features listed'
             }
           />
-          <Row wrap gap={6}>
-            {standardFeatures.slice(0, MAX_PILL_COUNT).map(({ name }) => (
-              <Pill key={name} icon={Check} tone="success" label={name} />
+          <Column gap={6}>
+            {standardFeatures.slice(0, MAX_LISTED_COUNT).map(({ name }) => (
+              <Row key={name} gap={8}>
+                <Check size={16} strokeWidth={2.6} color={colors.success} />
+                <Text fill preset="bodyBold">
+                  {name}
+                </Text>
+              </Row>
             ))}
-            {unlistedCount > 0 && <Pill label={`${unlistedCount} more`} />}
-          </Row>
+            {unlistedCount > 0 && (
+              <Text preset="small" color="foregroundMuted">
+                And {unlistedCount} more.
+              </Text>
+            )}
+          </Column>
         </>
       )}
       {optionalCount > 0 && (

@@ -14,9 +14,10 @@ export function hasAdvisory(recall: Recall): boolean {
   return listAdvisories([recall]).length > 0;
 }
 
-/** Moves recalls with an advisory to the front, and keeps the order otherwise. */
+/** Moves recalls with an advisory to the front, most severe first, and keeps the order otherwise. */
 export function sortByUrgency(recalls: Recall[]): Recall[] {
-  return [...recalls.filter(hasAdvisory), ...recalls.filter(recall => !hasAdvisory(recall))];
+  const urgentRecalls = ADVISORIES.flatMap(advisory => recalls.filter(recall => recall[advisory]));
+  return [...new Set([...urgentRecalls, ...recalls])];
 }
 
 /** Returns the number of `recalls` per component, largest first. */
