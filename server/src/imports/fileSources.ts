@@ -3,7 +3,7 @@ import { GOVERNMENT_SOURCES } from '../government/governmentSources.ts';
 import { decodeListings } from '../market/feeds/decodeListings.ts';
 import type { FileSource } from './fileSource.ts';
 
-const vpicWithListingsSource: FileSource = {
+export const vpicWithListingsSource: FileSource = {
   ...vpicSource,
   async importFiles(catalog, files) {
     const counts = await vpicSource.importFiles(catalog, files);

@@ -1,6 +1,7 @@
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement } from 'react';
 import { formatDate, formatInteger } from '../../utils/format';
+import { Column } from '../Column';
 import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Text } from '../Text';
