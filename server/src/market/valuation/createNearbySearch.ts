@@ -4,7 +4,7 @@ import type { ZipLocation } from '../../geography/locateZip.ts';
 import type { VehicleIdentity } from './priceModel.ts';
 
 const RADII_MI = [50, 100, 200] as const;
-const MILES_PER_DEGREE = 69.09;
+export const MILES_PER_DEGREE = 69.09;
 const MAX_YEAR_DIFFERENCE = 2;
 const PREFERRED_YEAR_DIFFERENCE = 1;
 
