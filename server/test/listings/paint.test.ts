@@ -12,7 +12,7 @@ test.each<[string, FeedRecord, object]>([
   [
     'names a known code',
     { Ext_Color_Code: 'NH731P' },
-    { paintName: 'Crystal Black Pearl', paintHex: '#14151A' },
+    { paintName: 'Crystal Black Pearl', paintCode: 'NH-731P', paintHex: '#14151A' },
   ],
   [
     'infers no code from a name',

@@ -39,8 +39,9 @@ export async function seedListings(catalog: Database, now = new Date()): Promise
   const liveCount = listings.filter(listing => listing.lastSeenDaysAgo === 0).length;
   const snapshotAges = source?.rowCount === liveCount ? [0] : SNAPSHOT_AGES;
   // An interrupted seed, or one of other samples, is started again.
-  if (snapshotAges.length > 1)
+  if (snapshotAges.length > 1) {
     catalog.delete(listingFeeds).where(eq(listingFeeds.name, SAMPLE_LABEL)).run();
+  }
 
   const decoder = createVinDecoder(catalog);
   await runInTemporaryDirectory(async directory => {

@@ -8,9 +8,9 @@ const PLAIN_PATTERN = /^(?<whole>\d+)(?:[.,](?<fraction>\d*(?:e\+?\d+)?))?$/;
  * null if it has no digit ("Call for price"), and NaN if it is not one non-negative number.
  */
 export function parseFeedNumber(text: string): number | null {
-  if (!/\d/.test(text)) return null;
+  const quantity = text.normalize('NFKC').toLowerCase().replace(UNIT_PATTERN, '').trim();
+  if (!/\d/.test(quantity)) return null;
 
-  const quantity = text.toLowerCase().replace(UNIT_PATTERN, '').trim();
   const multiplier = quantity.endsWith('k') ? 1000 : 1;
   const digits = quantity.replace(/ ?k$/, '');
   const groups = (GROUPED_PATTERN.exec(digits) ?? PLAIN_PATTERN.exec(digits))?.groups;

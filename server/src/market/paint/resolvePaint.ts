@@ -5,9 +5,9 @@ import type { Paint } from './paintSchema.ts';
 
 export type ListedPaint = Pick<Paint, 'paintName' | 'paintCode' | 'paintHex'>;
 
-/** "NH-731P" and "nh731p" are one code. */
+/** "NH-731P" and "nh731p" are one code, as are "040" and a spreadsheet's "40". */
 function normalizeCode(code: string | null): string | undefined {
-  return code?.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  return code?.toUpperCase().replace(/^0+|[^A-Z0-9]/g, '');
 }
 
 /** Dealers add, drop and abbreviate the finish: "Lunar Silver" is "Lunar Silver Metallic". */
@@ -41,7 +41,7 @@ export function resolvePaint(make: string, paint: ListedPaint | undefined): List
   const nameMatch = colors.find(color => normalizePaintName(color.name) === nameKey);
   return {
     paintName,
-    paintCode,
+    paintCode: codeMatch?.code ?? paintCode,
     paintHex: paintHex ?? nameMatch?.hex ?? estimatePaintHex(paintName),
   };
 }
