@@ -19,7 +19,7 @@ export function OverallRating({ stars, isPre2011 }: OverallRatingProps): ReactEl
         title="Not rated overall"
         subtitle={
           isPre2011
-            ? "Tests got tougher in 2011, so older stars don't compare with newer ones."
+            ? "Overall ratings began with tougher tests in 2011. Older stars don't compare."
             : "That isn't a bad score: NHTSA doesn't run every test on every vehicle."
         }
       />

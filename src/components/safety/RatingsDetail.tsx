@@ -43,8 +43,13 @@ export function RatingsDetail({
       <Card>
         <OverallRating stars={rating.overall} isPre2011={isPre2011} />
         <Divider />
-        <StarRow label="Frontal crash" stars={rating.frontal} />
-        <StarRow label="Side crash" stars={rating.side} />
+        {/* Before 2011 NHTSA rated these crashes only per seat. */}
+        {!isPre2011 && (
+          <>
+            <StarRow label="Frontal crash" stars={rating.frontal} />
+            <StarRow label="Side crash" stars={rating.side} />
+          </>
+        )}
         <StarRow label="Rollover" stars={rating.rollover} />
       </Card>
     </>

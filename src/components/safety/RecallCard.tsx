@@ -57,13 +57,13 @@ export function RecallCard({ recall, isCompact }: RecallCardProps): ReactElement
                 <Text selectable>{text}</Text>
               </Column>
             ))}
-          {remedy !== null && (isExpanded || !isCompact) && (
+          {(isExpanded || !isCompact) && (
             <Column gap={3} style={styles.remedy}>
               <Text preset="overline" color="success">
                 Remedy
               </Text>
               <Text selectable={isExpanded} numberOfLines={isExpanded ? undefined : 2}>
-                {remedy}
+                {remedy ?? 'Not in our records. Ask a dealer.'}
               </Text>
             </Column>
           )}

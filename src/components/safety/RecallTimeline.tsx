@@ -4,6 +4,7 @@ import { colors, radii } from '../../constants/theme';
 import type { Recall } from '../../services/api/generated/schema';
 import { formatDate, joinDetails } from '../../utils/format';
 import { hasAdvisory } from '../../utils/safety/recalls';
+import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
 
@@ -23,9 +24,16 @@ export function RecallTimeline({ recalls }: RecallTimelineProps): ReactElement {
               style={[styles.connector, index < recalls.length - 1 && styles.visibleConnector]}
             />
           </View>
-          <Text fill preset="bodyBold" style={styles.component}>
-            {joinDetails([recall.component, hasAdvisory(recall) && 'urgent'])}
-          </Text>
+          <Column fill gap={0} style={styles.component}>
+            <Text preset="bodyBold">
+              {joinDetails([recall.component, hasAdvisory(recall) && 'urgent'])}
+            </Text>
+            {recall.componentDetail !== null && (
+              <Text preset="small" color="foregroundMuted" numberOfLines={1}>
+                {recall.componentDetail}
+              </Text>
+            )}
+          </Column>
           {recall.reportDate !== null && (
             <Text preset="caption" color="foregroundMuted">
               {formatDate(recall.reportDate, 'monthAndYear')}
@@ -49,5 +57,5 @@ const styles = StyleSheet.create({
     borderColor: colors.warning,
   },
   urgentMarker: { borderColor: colors.error, backgroundColor: colors.error },
-  component: { paddingVertical: 6 },
+  component: { paddingVertical: 5 },
 });

@@ -1,6 +1,7 @@
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactElement } from 'react';
-import { formatDate, formatInteger } from '../../utils/format';
+import { formatInteger } from '../../utils/format';
+import { formatComplaintPeriod } from '../../utils/safety/complaints';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
@@ -17,7 +18,7 @@ function ComplaintsCard({ vehicle, complaints }: ModuleCardProps<'complaints'>):
     <>
       <Figure
         value={formatInteger(totalCount)}
-        suffix={`filed since ${formatDate(complaints.periodStart, 'monthAndYear')}`}
+        suffix={`from ${formatComplaintPeriod(complaints)}`}
       />
       {modelYears.length > 1 && (
         <Column gap={6}>

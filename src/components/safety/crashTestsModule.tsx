@@ -17,6 +17,7 @@ function CrashTestsCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): Re
         {variants.length > 0
           ? "Each seat's lowest score among the tested versions that fit this VIN."
           : "Each seat's lowest score in NHTSA's crash tests."}
+        {safetyRatings.isPre2011 && ' Tests before 2011 were easier.'}
       </Text>
     </>
   );
