@@ -2,7 +2,6 @@ import { max, min, sum } from 'simple-statistics';
 import type { ValueBasis } from '../marketSchema.ts';
 import { PRIOR_SPREAD } from './calculateSpread.ts';
 import {
-  calculateFeatures,
   MILEAGE_UNIT,
   MIN_LISTING_COUNT,
   type PriceModel,
@@ -41,12 +40,11 @@ function sumTerms(
   mileage: number,
   step?: Term['step'],
 ): number {
-  const features = calculateFeatures(priceModel, vehicle.year, mileage);
   const terms = step ? TERMS.filter(term => term.step === step) : TERMS;
   return sum(
-    terms.map(({ name, feature, getGroupKey, prior }) => {
+    terms.map(({ name, getFeature, getGroupKey, prior }) => {
       const coefficient = priceModel.coefficients[name]?.[getGroupKey(vehicle)] ?? prior;
-      return coefficient * features[feature];
+      return coefficient * getFeature(priceModel, { year: vehicle.year, mileage });
     }),
   );
 }

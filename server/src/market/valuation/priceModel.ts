@@ -34,22 +34,12 @@ export interface PriceModel extends PoolSummary {
   spreadsByYear: Record<number, number>;
 }
 
-export interface Features {
-  constant: 1;
-  /** Model years after the pool's mean. */
-  relativeYear: number;
-  /** Mileage above the pool's mean. */
-  relativeMileage: number;
-  /** Mileage above the mean of the same model year. */
-  excessMileage: number;
-}
-
-/** Adds `feature` times a coefficient to `ln(price)`. Each group has its own coefficient. */
+/** Adds a feature times a coefficient to `ln(price)`. Each group has its own coefficient. */
 export interface Term {
   name: string;
   /** The step of the explanation that the term counts toward at the pool's mean mileage. */
   step: 'base' | 'modelYear' | 'trim';
-  feature: keyof Features;
+  getFeature(pool: PoolSummary, vehicle: { year: number; mileage: number }): number;
   getGroupKey(vehicle: VehicleIdentity): string | number;
   /** The ridge penalty, which shrinks each coefficient toward `prior`. */
   penalty: number;
@@ -61,8 +51,14 @@ export function getVariantCode({ vin }: { vin: string }): string {
   return vin.slice(3, 8);
 }
 
+/** Returns the mileage above the mean of the same model year, in `MILEAGE_UNIT`. */
+function getExcessMileage(pool: PoolSummary, vehicle: { year: number; mileage: number }): number {
+  const { meanMileage } = pool.years.find(({ year }) => year === vehicle.year) ?? pool;
+  return (vehicle.mileage - meanMileage) / MILEAGE_UNIT;
+}
+
 function defineTerm(term: Pick<Term, 'name' | 'step' | 'penalty'> & Partial<Term>): Term {
-  return { feature: 'constant', getGroupKey: () => 'all', prior: 0, ...term };
+  return { getFeature: () => 1, getGroupKey: () => 'all', prior: 0, ...term };
 }
 
 /** Ordered from the largest groups to the smallest. A change needs a refit of every model. */
@@ -71,14 +67,14 @@ export const TERMS: readonly Term[] = [
   defineTerm({
     name: 'yearSlope',
     step: 'modelYear',
-    feature: 'relativeYear',
+    getFeature: (pool, { year }) => year - pool.meanYear,
     penalty: 20,
     prior: 0.07,
   }),
   defineTerm({
     name: 'mileageSlope',
     step: 'base',
-    feature: 'relativeMileage',
+    getFeature: (pool, { mileage }) => (mileage - pool.meanMileage) / MILEAGE_UNIT,
     penalty: 100,
     prior: -0.045,
   }),
@@ -86,7 +82,7 @@ export const TERMS: readonly Term[] = [
   defineTerm({
     name: 'yearMileageSlope',
     step: 'modelYear',
-    feature: 'excessMileage',
+    getFeature: getExcessMileage,
     getGroupKey: ({ year }) => year,
     penalty: 100,
   }),
@@ -115,19 +111,8 @@ export const TERMS: readonly Term[] = [
   defineTerm({
     name: 'variantMileageSlope',
     step: 'trim',
-    feature: 'excessMileage',
+    getFeature: getExcessMileage,
     getGroupKey: getVariantCode,
     penalty: 100,
   }),
 ];
-
-export function calculateFeatures(pool: PoolSummary, year: number, mileage: number): Features {
-  const yearMeanMileage =
-    pool.years.find(summary => summary.year === year)?.meanMileage ?? pool.meanMileage;
-  return {
-    constant: 1,
-    relativeYear: year - pool.meanYear,
-    relativeMileage: (mileage - pool.meanMileage) / MILEAGE_UNIT,
-    excessMileage: (mileage - yearMeanMileage) / MILEAGE_UNIT,
-  };
-}

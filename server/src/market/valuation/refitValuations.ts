@@ -2,10 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 import { priceModels } from '../../database/catalogSchema/valuation.ts';
 import type { Database } from '../../database/openDatabase.ts';
-import { getLiveCutoff, MAX_UNCONFIRMED_DAYS } from '../listings/liveListings.ts';
-import { MAX_VALUED_MILEAGE } from './estimateValuation.ts';
-import { fitPriceModel, type Observation, type PricedListing } from './fitPriceModel.ts';
+import { MAX_UNCONFIRMED_DAYS } from '../listings/liveListings.ts';
+import { fitPriceModel } from './fitPriceModel.ts';
 import { MIN_LISTING_COUNT } from './priceModel.ts';
+import { type PoolListing, readPool } from './readPool.ts';
 
 /** A make and model as `listings` stores them. */
 export interface ModelName {
@@ -13,52 +13,32 @@ export interface ModelName {
   model: string;
 }
 
-interface PoolListing extends PricedListing {
-  id: number;
-  latitude: number | null;
-  longitude: number | null;
-  lastSeenAt: string;
-}
-
 /** A price this far from its value is taken for a down payment or a typo, and is no comparable. */
 const MAX_COMPARABLE_RESIDUAL = Math.log(3);
 
 const SELECT_MODEL_NAMES = 'SELECT DISTINCT make, model FROM listings WHERE make IS NOT NULL';
-
-const SELECT_POOL = `
-  SELECT id, vin, year, series, trim, price, mileage, latitude, longitude, last_seen_at AS lastSeenAt
-  FROM listings
-  WHERE make = @make AND model = @model AND removed_at IS NULL AND last_seen_at > @liveCutoff
-    AND NOT is_new AND price IS NOT NULL AND mileage <= ${MAX_VALUED_MILEAGE}
-  ORDER BY latitude IS NOT NULL, last_seen_at`;
 
 const INSERT_VALUED_LISTING = `
   INSERT INTO valued_listings
     (price_model_id, longitude, listing_id, latitude, year, vin, price, mileage, residual, expires_at_ms)
   VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`;
 
-function getExpirationMs(lastSeenAt: string): number {
-  return Date.parse(lastSeenAt) + MAX_UNCONFIRMED_DAYS * millisecondsInDay;
-}
-
-/** Keeps one listing per VIN: the most recently seen, preferring those with a location. */
-function readPool(catalog: Database, modelName: ModelName, now: Date): PoolListing[] {
-  const rows = catalog.$client
-    .prepare<object, PoolListing>(SELECT_POOL)
-    .all({ ...modelName, liveCutoff: getLiveCutoff(now) });
-  return [...new Map(rows.map(row => [row.vin, row])).values()];
+function getExpirationMs(lastSeenAtMs: number): number {
+  return lastSeenAtMs + MAX_UNCONFIRMED_DAYS * millisecondsInDay;
 }
 
 function insertValuedListings(
   catalog: Database,
   priceModelId: number,
-  observations: Observation<PoolListing>[],
+  pool: PoolListing[],
+  residuals: Float64Array,
 ): void {
   const insert = catalog.$client.prepare(INSERT_VALUED_LISTING);
-  for (const { listing, residual } of observations) {
+  for (const [row, listing] of pool.entries()) {
+    const residual = residuals[row] ?? 0;
     const { id, longitude, latitude, year, vin, price, mileage } = listing;
     if (latitude === null || Math.abs(residual) > MAX_COMPARABLE_RESIDUAL) continue;
-    const expiresAtMs = getExpirationMs(listing.lastSeenAt);
+    const expiresAtMs = getExpirationMs(listing.lastSeenAtMs);
     insert.run(
       priceModelId,
       longitude,
@@ -80,20 +60,23 @@ function refitModel(catalog: Database, { make, model }: ModelName, now: Date): v
     .where(and(eq(priceModels.make, make), eq(priceModels.model, model)))
     .run();
 
-  const pool = readPool(catalog, { make, model }, now);
-  const timestamps = pool.map(listing => listing.lastSeenAt).sort();
-  const lastSeenAt = timestamps.at(-1);
+  const pool = readPool(catalog, make, model, now);
+  const timestamps = pool
+    .map(listing => listing.lastSeenAtMs)
+    .sort((first, second) => first - second);
+  const newestTimestamp = timestamps.at(-1);
   const oldestRequiredTimestamp = timestamps.at(-MIN_LISTING_COUNT);
-  if (!lastSeenAt || !oldestRequiredTimestamp) return;
+  if (!newestTimestamp || !oldestRequiredTimestamp) return;
 
-  const { priceModel, observations } = fitPriceModel(pool);
+  const { priceModel, residuals } = fitPriceModel(pool);
+  const lastSeenAt = new Date(newestTimestamp).toISOString();
   const expiresAtMs = getExpirationMs(oldestRequiredTimestamp);
   const { id } = catalog
     .insert(priceModels)
     .values({ make, model, lastSeenAt, expiresAtMs, parameters: priceModel })
     .returning({ id: priceModels.id })
     .get();
-  insertValuedListings(catalog, id, observations);
+  insertValuedListings(catalog, id, pool, residuals);
 }
 
 /**
