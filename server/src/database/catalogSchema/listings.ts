@@ -1,4 +1,5 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Vehicle } from '../../decoder/vehicleSchema.ts';
 
 // Every `...At` column is an ISO 8601 timestamp in UTC, so text order is time order.
 
@@ -32,6 +33,8 @@ export const listings = sqliteTable(
     year: integer('year'),
     series: text('series'),
     trim: text('trim'),
+    displayTrim: text('display_trim'),
+    bodyType: text('body_type').$type<Vehicle['bodyType']>(),
 
     /** Dollars. Null when the feed has no price or a teaser price. */
     price: integer('price'),

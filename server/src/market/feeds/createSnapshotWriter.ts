@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import type { Database } from '../../database/openDatabase.ts';
 import { createPhotoWriter } from './createPhotoWriter.ts';
+import { DECODED_COLUMNS, DECODED_VALUES } from './decodeListings.ts';
 import type { Feed } from './feedRegistry.ts';
 import type { FeedListing } from './parseFeedListing.ts';
 
@@ -40,9 +41,9 @@ export function createSnapshotWriter(catalog: Database, feed: Feed): SnapshotWri
       last_seen_at AS lastSeenAt, removed_at AS removedAt
     FROM listings INDEXED BY listings_vin WHERE vin = ? AND feed_id = ? ORDER BY id DESC LIMIT 1`);
   const insertListing = connection.prepare(`
-    INSERT INTO listings (feed_id, vin, make, model, year, series, trim, in_stock_date,
+    INSERT INTO listings (feed_id, vin, ${DECODED_COLUMNS}, in_stock_date,
       first_seen_at, changed_at, ${FEED_COLUMNS})
-    VALUES (@feedId, @vin, @make, @model, @year, @series, @trim, @inStockDate,
+    VALUES (@feedId, @vin, ${DECODED_VALUES}, @inStockDate,
       @seenAt, @seenAt, ${FEED_VALUES})`);
   const updateListing = connection.prepare(`
     UPDATE listings SET (${FEED_COLUMNS}) = (${FEED_VALUES}), changed_at = @changedAt,

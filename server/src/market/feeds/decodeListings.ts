@@ -7,14 +7,18 @@ import { refitValuations } from '../valuation/refitValuations.ts';
 
 const BATCH_SIZE = 10_000;
 
+export const DECODED_COLUMNS = 'make, model, year, series, trim, display_trim, body_type';
+export const DECODED_VALUES = '@make, @model, @year, @series, @trim, @displayTrim, @bodyType';
+
 export type DecodedColumns = Pick<
   typeof listings.$inferSelect,
-  'make' | 'model' | 'year' | 'series' | 'trim'
+  'make' | 'model' | 'year' | 'series' | 'trim' | 'displayTrim' | 'bodyType'
 >;
 
 export function getDecodedColumns(vehicle: Vehicle | null): DecodedColumns {
   const { make = null, model = null, year = null, series = null, trim = null } = vehicle ?? {};
-  return { make, model, year, series, trim };
+  const { displayTrim = null, bodyType = null } = vehicle ?? {};
+  return { make, model, year, series, trim, displayTrim, bodyType };
 }
 
 /**
@@ -24,9 +28,8 @@ export function getDecodedColumns(vehicle: Vehicle | null): DecodedColumns {
 export function decodeListings(catalog: Database, now: Date): void {
   const { decodeVin } = createVinDecoder(catalog, () => now);
   const updateListing = catalog.$client.prepare<DecodedColumns & { id: number }>(`
-    UPDATE listings SET (make, model, year, series, trim) = (@make, @model, @year, @series, @trim)
-    WHERE id = @id
-      AND (make, model, year, series, trim) IS NOT (@make, @model, @year, @series, @trim)`);
+    UPDATE listings SET (${DECODED_COLUMNS}) = (${DECODED_VALUES})
+    WHERE id = @id AND (${DECODED_COLUMNS}) IS NOT (${DECODED_VALUES})`);
 
   let lastId: number | undefined = 0;
   while (lastId !== undefined) {

@@ -8,36 +8,33 @@ import type { NearbyListing } from './createNearbySearch.ts';
 type ListingDetails = Pick<
   typeof listings.$inferSelect,
   'dealerName' | 'url' | 'photoId' | 'paintHex' | 'inStockDate' | 'firstSeenAt'
->;
+> &
+  Pick<Comparable, 'trim' | 'bodyType'>;
 
 /** `localAdjustment` is `ln(local value / national value)`. */
 type ComparableReader = (nearbyListings: NearbyListing[], localAdjustment: number) => Comparable[];
 
 const SELECT_LISTING_DETAILS = `
-  SELECT dealer_name AS dealerName, url, photo_id AS photoId, paint_hex AS paintHex,
-    in_stock_date AS inStockDate, first_seen_at AS firstSeenAt
+  SELECT display_trim AS trim, body_type AS bodyType, dealer_name AS dealerName, url,
+    photo_id AS photoId, paint_hex AS paintHex, in_stock_date AS inStockDate,
+    first_seen_at AS firstSeenAt
   FROM listings
   WHERE id = ?`;
 
-export function createComparableReader({
-  catalog,
-  clock,
-  decoder,
-}: ReportDependencies): ComparableReader {
+export function createComparableReader({ catalog, clock }: ReportDependencies): ComparableReader {
   const selectDetails = catalog.$client.prepare<[number], ListingDetails>(SELECT_LISTING_DETAILS);
 
   return (nearbyListings, localAdjustment) =>
     nearbyListings.flatMap(({ listingId, vin, year, price, mileage, distanceMi, residual }) => {
       const details = selectDetails.get(listingId);
-      const vehicle = decoder.decodeVin(vin);
-      if (!details || !vehicle) return [];
+      if (!details) return [];
 
       const value = price * Math.exp(localAdjustment - residual);
       return {
         id: vin,
         year,
-        trim: vehicle.displayTrim,
-        bodyType: vehicle.bodyType,
+        trim: details.trim,
+        bodyType: details.bodyType,
         paintHex: details.paintHex,
         photoId: details.photoId,
         price,
