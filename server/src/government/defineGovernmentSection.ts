@@ -10,14 +10,20 @@ import {
   type SectionResult,
 } from '../reports/defineSection.ts';
 import { getModelResolver, type ModelResolver, type ResolvedVehicle } from './modelResolver.ts';
+import type { ModelIndex } from './names/createModelIndex.ts';
 
 export interface GovernmentRequest extends ResolvedVehicle {
   vehicle: Vehicle;
   resolver: ModelResolver;
 }
 
+interface ReaderRequest extends GovernmentRequest {
+  /** Whether having no rows means that the vehicle has none, and not that its name was missed. */
+  isAbsenceCertain(index: ModelIndex<unknown>): boolean;
+}
+
 /** Returns null when the source has nothing certain to say about the vehicle. */
-export type GovernmentReader<Data> = (request: GovernmentRequest) => Data | null;
+export type GovernmentReader<Data> = (request: ReaderRequest) => Data | null;
 
 interface GovernmentSectionDefinition<DataSchema extends z.ZodType> {
   /** Its key is also the section's name. */
@@ -27,6 +33,11 @@ interface GovernmentSectionDefinition<DataSchema extends z.ZodType> {
   unmatchedReason: string;
   createReader(catalog: Database): GovernmentReader<z.output<DataSchema>>;
 }
+
+const NOT_LOADED = { status: 'unavailable', reason: 'This data has not been loaded yet.' } as const;
+
+/** The sources that list nearly every model year, and so can confirm that a vehicle's name resolves. */
+const CONFIRMING_SOURCES = ['complaints', 'safetyRatings'] as const;
 
 export function defineGovernmentSection<DataSchema extends z.ZodType>({
   source: { key },
@@ -43,9 +54,24 @@ export function defineGovernmentSection<DataSchema extends z.ZodType>({
 
       function readSection({ vehicle }: SectionRequest): SectionResult<z.output<DataSchema>> {
         const source = sources.getSource(key);
-        if (!source) return { status: 'unavailable', reason: 'This data has not been loaded yet.' };
         const resolver = getModelResolver(catalog);
-        const data = readData({ vehicle, resolver, ...resolver.resolveVehicle(vehicle) });
+        const { identity, epaRows } = resolver.resolveVehicle(vehicle);
+        const isListedIn = (sourceKey: keyof ModelResolver['indexes']): boolean =>
+          resolver.indexes[sourceKey].findRows(identity).length > 0;
+        // Sample complaints include neighboring years for the chart, which are not sample vehicles.
+        if (!source || (source.isSample && !isListedIn('safetyRatings'))) return NOT_LOADED;
+
+        const data = readData({
+          vehicle,
+          resolver,
+          identity,
+          epaRows,
+          isAbsenceCertain: index =>
+            !index.hasSimilarName(identity) &&
+            CONFIRMING_SOURCES.some(
+              other => sources.getSource(other)?.isSample === source.isSample && isListedIn(other),
+            ),
+        });
         return data === null
           ? { status: 'unavailable', reason: unmatchedReason }
           : { status: 'available', source: source.label, asOf: source.importedAt, data };
@@ -55,18 +81,4 @@ export function defineGovernmentSection<DataSchema extends z.ZodType>({
       return catalog.$client.transaction(readSection);
     },
   });
-}
-
-/**
- * Whether having no rows in `source` means that the vehicle has none, rather than that its name was
- * not understood: NHTSA must know the model year elsewhere, and `source` must have no similar name.
- */
-export function isAbsenceCertain(
-  { identity, resolver: { indexes } }: GovernmentRequest,
-  source: keyof ModelResolver['indexes'],
-): boolean {
-  const isKnown = [indexes.complaints, indexes.safetyRatings].some(
-    index => index.findRows(identity).length > 0,
-  );
-  return isKnown && !indexes[source].hasSimilarName(identity);
 }

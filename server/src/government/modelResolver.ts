@@ -7,9 +7,11 @@ import { cacheUntilImport } from '../imports/catalogCache.ts';
 import { getOrCreate, listDistinct } from './collections.ts';
 import { createSourceIndexes, type SourceIndexes } from './createSourceIndexes.ts';
 import { type EpaMatch, selectEpaRows } from './fuelEconomy/selectEpaRows.ts';
+import { VIN_PREFIX_LENGTH } from './names/correctModel.ts';
 import { createNameParser, type NameParser } from './names/createNameParser.ts';
 import { identifyVehicle, type VehicleIdentity } from './names/identifyVehicle.ts';
 import { getMakeGroup } from './names/makeGroups.ts';
+import { EPA_PARENT_KEYS } from './names/modelRelations.ts';
 import type { Powertrain } from './names/qualifiers.ts';
 
 export interface ResolvedVehicle {
@@ -22,7 +24,6 @@ export interface ResolvedVehicle {
 export interface ModelResolver {
   indexes: SourceIndexes;
   getNameParser(makeGroup: string): NameParser;
-  /** Returns the same object for vehicles that differ in nothing that the sources distinguish. */
   resolveVehicle(vehicle: Vehicle): ResolvedVehicle;
 }
 
@@ -46,21 +47,23 @@ const MATCHED_FIELDS = [
 ] as const;
 
 /**
- * Adds EPA's powertrains to vPIC's, so that an error in vPIC hides no recall. Where a model's only
- * hybrid is a plug-in, as with the Pacifica, the sources also call it just a hybrid.
+ * Adds EPA's powertrains to vPIC's, so that an error in vPIC hides no recall. NHTSA files some
+ * plug-in hybrids, such as the Fusion Energi, as just hybrids.
  */
-function listPowertrains(
-  identity: VehicleIdentity,
-  epaRows: EpaMatch[],
-  modelRows: EpaMatch[],
-): Powertrain[] {
-  const listFullPowertrains = (rows: EpaMatch[]): Powertrain[] =>
-    rows.map(({ vehicle }) => (vehicle.isMildHybrid ? 'gasoline' : vehicle.powertrain));
-  const powertrains = [...identity.powertrains, ...listFullPowertrains(epaRows)];
-  if (powertrains.includes('plugInHybrid') && !listFullPowertrains(modelRows).includes('hybrid')) {
-    powertrains.push('hybrid');
-  }
-  return listDistinct(powertrains);
+function listPowertrains(identity: VehicleIdentity, epaRows: EpaMatch[]): Powertrain[] {
+  const powertrains = [
+    ...identity.powertrains,
+    ...epaRows.map(({ vehicle }) => (vehicle.isMildHybrid ? 'gasoline' : vehicle.powertrain)),
+  ];
+  return listDistinct<Powertrain>(
+    powertrains.includes('plugInHybrid') ? [...powertrains, 'hybrid'] : powertrains,
+  );
+}
+
+function getCacheKey(vehicle: Vehicle): string {
+  return (
+    vehicle.vin.slice(0, VIN_PREFIX_LENGTH) + MATCHED_FIELDS.map(field => vehicle[field]).join('\t')
+  );
 }
 
 function createModelResolver(catalog: Database): ModelResolver {
@@ -86,11 +89,15 @@ function createModelResolver(catalog: Database): ModelResolver {
 
   function resolveVehicle(vehicle: Vehicle): ResolvedVehicle {
     const identity = identifyVehicle(vehicle, getNameParser(getMakeGroup(vehicle.make)));
+    const parentKeys = [
+      ...identity.parentKeys,
+      ...identity.modelKeys.flatMap(key => EPA_PARENT_KEYS[key] ?? []),
+    ];
     // EPA states each row's powertrain in a column, which is more exact than the row's name.
-    const modelRows = indexes.fuelEconomy.findRows({ ...identity, powertrains: [] });
+    const modelRows = indexes.fuelEconomy.findRows({ ...identity, parentKeys, powertrains: [] });
     const epaRows = selectEpaRows(modelRows, vehicle, identity);
     return {
-      identity: { ...identity, powertrains: listPowertrains(identity, epaRows, modelRows) },
+      identity: { ...identity, powertrains: listPowertrains(identity, epaRows) },
       epaRows,
     };
   }
@@ -99,9 +106,7 @@ function createModelResolver(catalog: Database): ModelResolver {
     indexes,
     getNameParser,
     resolveVehicle: vehicle =>
-      getOrCreate(resolvedVehicles, MATCHED_FIELDS.map(field => vehicle[field]).join('\t'), () =>
-        resolveVehicle(vehicle),
-      ),
+      getOrCreate(resolvedVehicles, getCacheKey(vehicle), () => resolveVehicle(vehicle)),
   };
 }
 

@@ -6,9 +6,9 @@ import {
   defineGovernmentSection,
   type GovernmentReader,
   type GovernmentRequest,
-  isAbsenceCertain,
 } from '../defineGovernmentSection.ts';
 import { matchMakeAndYear } from '../modelYear.ts';
+import { preferOwnModel } from '../names/createModelIndex.ts';
 import { COMPONENT_LABELS } from '../text/components.ts';
 import { addComplaintCounts, createComplaintCounts } from './complaintCounts.ts';
 import {
@@ -22,7 +22,10 @@ import { complaintsSource } from './complaintsSource.ts';
 const YEAR_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
 function findDistinctRows({ identity, resolver }: GovernmentRequest, year: number): ComplaintRow[] {
-  const rows = resolver.indexes.complaints.findRows({ ...identity, year });
+  const rows = preferOwnModel(
+    resolver.indexes.complaints.findRows({ ...identity, year }),
+    identity,
+  );
   return [...new Map(rows.map(row => [row.make + row.modelSet, row])).values()];
 }
 
@@ -60,7 +63,12 @@ function createReader(catalog: Database): GovernmentReader<Complaints> {
   return request => {
     const period = selectPeriod.get();
     const rows = findDistinctRows(request, request.vehicle.year);
-    if (!period || (rows.length === 0 && !isAbsenceCertain(request, 'complaints'))) return null;
+    const modelYears = listModelYears(request);
+    // Zero needs proof that owners can file under this name, which a neighboring year gives.
+    const isReportable =
+      rows.length > 0 ||
+      (modelYears.length > 1 && request.isAbsenceCertain(request.resolver.indexes.complaints));
+    if (!period || !isReportable) return null;
 
     const sum = createComplaintCounts();
     for (const { counts } of rows.flatMap(row => selectCounts.get(row) ?? [])) {
@@ -74,7 +82,7 @@ function createReader(catalog: Database): GovernmentReader<Complaints> {
         .map(group => ({ component: COMPONENT_LABELS[group.key], ...group }))
         .sort(compareGroups),
       ...period,
-      modelYears: listModelYears(request),
+      modelYears,
     };
   };
 }

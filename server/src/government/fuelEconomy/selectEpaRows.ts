@@ -94,12 +94,13 @@ export function selectEpaRows(
   const engineRows = rows.filter(row =>
     hasDisplacement(row.vehicle, vehicle, MAX_DIFFERENCE_LITERS),
   );
-  const possibleRows = filterByPowertrain(
-    preferOwnModel(engineRows, identity),
-    identity.powertrains,
-  ).filter(row => hasDrivenWheels(row.vehicle, identity));
-  const bodyRows = narrowByBody(narrowByDetails(possibleRows, vehicle), vehicle, row =>
-    parseBody(row.name.qualifier),
+  const possibleRows = filterByPowertrain(engineRows, identity.powertrains).filter(row =>
+    hasDrivenWheels(row.vehicle, identity),
+  );
+  const bodyRows = narrowByBody(
+    narrowByDetails(preferOwnModel(possibleRows, identity), vehicle),
+    vehicle,
+    row => parseBody(row.name.qualifier),
   );
   return narrowByTrim(bodyRows, identity);
 }

@@ -7,7 +7,6 @@ import {
   defineGovernmentSection,
   type GovernmentReader,
   type GovernmentRequest,
-  isAbsenceCertain,
 } from '../defineGovernmentSection.ts';
 import {
   type Investigation,
@@ -47,7 +46,9 @@ function createReader(catalog: Database): GovernmentReader<Investigations> {
 
   return request => {
     const rows = request.resolver.indexes.investigations.findRows(request.identity);
-    if (rows.length === 0 && !isAbsenceCertain(request, 'investigations')) return null;
+    if (rows.length === 0 && !request.isAbsenceCertain(request.resolver.indexes.investigations)) {
+      return null;
+    }
 
     const matches = listDistinct(rows.map(row => row.actionNumber))
       .flatMap(actionNumber => selectInvestigation.get({ actionNumber }) ?? [])

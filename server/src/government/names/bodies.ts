@@ -9,16 +9,20 @@ export type Body =
   | 'hatchback'
   | 'fourDoor'
   | 'twoDoor'
+  | 'cargoVan'
+  | 'megaCab'
   | 'crewCab'
   | 'extendedCab'
   | 'regularCab';
 
 const BODY_RULES: TextRules<Body> = [
-  [/\b(CONVERTIBLE|CABRIOLET|CABRIO|CROSSCABRIOLET|ROADSTER|SPYDER)\b/, 'convertible'],
+  [/\b(CONVERTIBLE|CABRIOLET|CABRIO|CROSSCABRIOLET|ROADSTER|SPYDER|500 C)\b/, 'convertible'],
+  [/\bMEGA CAB\b/, 'megaCab'],
+  [/\b(EXTENDED CAB|SUPER ?CAB|1500 QUAD)\b/, 'extendedCab'],
   [/\b(CREW CAB|SUPER ?CREW)\b/, 'crewCab'],
-  [/\b(EXTENDED CAB|SUPER ?CAB)\b/, 'extendedCab'],
   [/\bREGULAR CAB\b/, 'regularCab'],
-  [/\b(WAGON|AVANT|SPORT ?BRAKE|SPORTCOMBI)\b/, 'wagon'],
+  [/\b(WAGON|AVANT|SPORT ?BRAKE|SPORTCOMBI|PASSENGER|1[25] PASS)\b/, 'wagon'],
+  [/\bVAN\b/, 'cargoVan'],
   [/\b(HATCHBACK|HATCH|LIFTBACK|[35] (DR|DOOR))\b/, 'hatchback'],
   [/\b(SEDAN|GRAN COUPE|4 (DR|DOOR))\b/, 'fourDoor'],
   [/\b(COUPE|2 (DR|DOOR))\b/, 'twoDoor'],
@@ -44,6 +48,8 @@ function listBodies({ bodyType, bodyStyle, doorCount }: Vehicle): (Body | null)[
       return [doorBody ?? 'twoDoor'];
     case 'suv':
       return [doorBody];
+    case 'van':
+      return bodyStyle === 'Cargo van' ? ['cargoVan'] : [];
     case 'pickup':
       return [parseBody(normalizeText(bodyStyle ?? ''))];
     default:

@@ -21,7 +21,7 @@ interface MakeYearQuery<Row> {
 
 const MAX_CACHED_MAKE_YEARS = 1500;
 
-function isNameOfVehicle(
+export function isNameOfVehicle(
   { modelKeys, badges, powertrain }: ModelName,
   identity: VehicleIdentity,
 ): boolean {

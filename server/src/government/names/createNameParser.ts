@@ -5,6 +5,8 @@ import { parseBadges, parsePowertrain, type Powertrain } from './qualifiers.ts';
 
 /** A name from any source, split into the model and the qualifier that follows it. */
 export interface ModelName {
+  /** Normalized. */
+  model: string;
   /** More than one for a name such as "Legacy/Outback". */
   modelKeys: string[];
   /** False if the name starts with no known model. Its key is then the whole name. */
@@ -42,15 +44,17 @@ export function createNameParser(makeGroup: string, vpicModels: readonly string[
   );
   const parsedNames = new Map<string, ModelName>();
 
-  function splitName(text: string): { modelKey: string; qualifier: string } | null {
+  function splitName(text: string): Pick<ModelName, 'model' | 'qualifier'> | null {
     const [model = '', ...qualifiers] = text.split(':');
     if (qualifiers.length > 0) {
-      return { modelKey: toNameKey(model), qualifier: normalizeText(qualifiers.join(' ')) };
+      return { model: model.trim(), qualifier: normalizeText(qualifiers.join(' ')) };
     }
     const words = text.split(' ').filter(Boolean);
     for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
-      const modelKey = words.slice(0, wordCount).join('');
-      if (knownKeys.has(modelKey)) return { modelKey, qualifier: words.slice(wordCount).join(' ') };
+      const prefix = words.slice(0, wordCount);
+      if (knownKeys.has(prefix.join(''))) {
+        return { model: prefix.join(' '), qualifier: words.slice(wordCount).join(' ') };
+      }
     }
     return null;
   }
@@ -58,14 +62,16 @@ export function createNameParser(makeGroup: string, vpicModels: readonly string[
   function parseName(name: string): ModelName {
     const text = applyAliases(makeGroup, name);
     const parts = splitName(text);
-    const qualifier = parts?.qualifier ?? '';
+    const { model, qualifier } = parts ?? { model: text, qualifier: '' };
     const alternativeKeys = text
       .split('/')
       .slice(1)
-      .flatMap(alternative => splitName(alternative)?.modelKey ?? [])
+      .flatMap(alternative => splitName(alternative)?.model ?? [])
+      .map(toNameKey)
       .filter(key => ALTERNATIVE_MODEL_KEY.test(key));
     return {
-      modelKeys: listDistinct([parts?.modelKey ?? toNameKey(text), ...alternativeKeys]),
+      model,
+      modelKeys: listDistinct([toNameKey(model), ...alternativeKeys]),
       isResolved: parts !== null,
       qualifier,
       badges: parseBadges(makeGroup, qualifier),

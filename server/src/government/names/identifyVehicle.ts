@@ -1,8 +1,9 @@
 import type { Vehicle } from '../../decoder/vehicleSchema.ts';
+import { correctModel } from './correctModel.ts';
 import type { NameParser } from './createNameParser.ts';
 import { type DrivenWheelCount, parseDrivenWheelCount } from './drivenWheels.ts';
 import { getMakeGroup } from './makeGroups.ts';
-import { MODEL_CORRECTIONS, PARENT_RULES } from './modelRelations.ts';
+import { PARENT_RULES, RELATED_KEYS_BY_MAKE } from './modelRelations.ts';
 import { normalizeText } from './normalizeText.ts';
 import {
   parseBadges,
@@ -15,9 +16,13 @@ import {
 export interface VehicleIdentity {
   makeGroup: string;
   year: number;
+  /** Normalized. */
+  model: string;
   modelKeys: string[];
   /** Broader names that cover this model too. */
   parentKeys: string[];
+  /** Other models, whose recalls cover this one only if they say so: Rogue for a Rogue Select. */
+  relatedKeys: string[];
   /** Empty when unknown. */
   badges: string[];
   /** The powertrains that a name for this vehicle can state. Empty when unknown. */
@@ -36,24 +41,33 @@ function listParentKeys(makeGroup: string, modelKey: string, year: number): stri
   ).map(({ pattern, parentKey }) => text.replace(pattern, parentKey));
 }
 
-function correctModel(makeGroup: string, { model, powertrain }: Vehicle, trim: string): string {
-  const text = [makeGroup, normalizeText(model), trim, powertrain].join(':');
-  const correction = MODEL_CORRECTIONS.find(([pattern]) => pattern.test(text));
-  return correction ? text.replace(...correction) : model;
+/** "RANGE ROVER SPORT" has the prefixes "RANGE" and "RANGE ROVER". */
+function listPrefixes(model: string): string[] {
+  return [...model.matchAll(/ /g)].map(({ index }) => model.slice(0, index));
 }
 
 export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): VehicleIdentity {
   const makeGroup = getMakeGroup(vehicle.make);
   const series = normalizeText(vehicle.series ?? '');
   const trim = normalizeText(vehicle.trim ?? '');
-  const name = parseName(correctModel(makeGroup, vehicle, `${series} ${trim}`.trim()));
+  const name = parseName(correctModel(vehicle));
   const isTrimList = /[,/]/.test(vehicle.trim ?? vehicle.series ?? '');
   const definiteTrim = `${name.qualifier} ${isTrimList ? '' : trim || series}`;
+  const prefixes = listPrefixes(name.model).map(parseName);
+  // A prefix that is no model of its own, such as "458" of "458 Italia", is a short form.
+  const shortKeys = prefixes
+    .filter(prefix => !prefix.isResolved)
+    .flatMap(prefix => prefix.modelKeys);
   return {
     makeGroup,
     year: vehicle.year,
+    model: name.model,
     modelKeys: name.modelKeys,
-    parentKeys: name.modelKeys.flatMap(key => listParentKeys(makeGroup, key, vehicle.year)),
+    parentKeys: [
+      ...shortKeys,
+      ...name.modelKeys.flatMap(key => listParentKeys(makeGroup, key, vehicle.year)),
+    ],
+    relatedKeys: RELATED_KEYS_BY_MAKE[makeGroup] ?? prefixes.flatMap(prefix => prefix.modelKeys),
     // A series is often a chassis code, whose numbers are not engine badges.
     badges:
       name.badges.length > 0

@@ -4,6 +4,7 @@ import { toNameKey } from './normalizeText.ts';
 const MAKE_GROUPS = [
   ['CHEVROLET', 'GEO'],
   ['DODGE', 'RAM', 'SRT', 'SPRINTERDODGEORFREIGHTLINER'],
+  ['FORD', 'LINCOLN', 'MERCURY'],
   ['HYUNDAI', 'GENESIS'],
   ['INEOS', 'INEOSAUTOMOTIVE'],
   ['LUCID', 'LUCIDMOTORS'],

@@ -11,11 +11,15 @@ const GENERAL_MOTORS_TRUCKS: Alias[] = [
   [/^(SILVERADO|SIERRA|SUBURBAN) (HD|LD|LTD|LIMITED)\b/, '$1: $2'],
   [/^(?:GMT 400|C \/ K|C K|CK)\b/, 'CK:'],
   [/^[CK] ([123]500)\b/, 'CK: $1'],
-  [/^([123]500)( HD| PICKUP.*)?$/, 'FULL SIZE PICKUP: $1'],
+  [/^([123]500)( HD| PICKUP.*)?$/, 'TRUCK: $1'],
+  [/^[CK] ([23])0\b/, 'CK: $1500'],
+  [/^G (VAN|SERIES|[123]0)\b/, 'G SERIES:'],
 ];
 
 /** Applied in order, to vPIC's names and to the other sources' names alike. */
 export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
+  ALFAROMEO: [[/^GIULIA 952/, 'GIULIA']],
+  ASTONMARTIN: [[/^(V \d+) (VANTAGE|VANQUISH)/, '$2 $1']],
   AUDI: [
     [/^(S?Q [46])\b(.*) E TRON/, '$1$2'],
     [/^(S?Q 8|[AS] 6)\b(.*) E TRON/, '$1 E TRON:$2'],
@@ -28,6 +32,7 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
   BMW: [
     [/^(?:ALPINA )?B ([678])\b(?: ALPINA)?/, 'ALPINA B $1:'],
     [/^(ALPINA )?XB 7/, 'X 7 ALPINA'],
+    [/^M 3 CI\b/, 'M 3'],
     [/^(1 SERIES M|M 1)\b/, '1 M'],
     [/^ACTIVE ?HYBRID X 6/, 'X 6 HYBRID'],
     [/^ACTIVE ?HYBRID ([35])(35 I)?\b/, '$1 SERIES: $135 HYBRID'],
@@ -62,6 +67,7 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
     [/^CHARGER (EV|2 DR DAYTONA|DAYTONA)\b/, 'CHARGER EV'],
     [/^HORNET R \/ T/, 'HORNET PHEV'],
   ],
+  FERRARI: [[/^(?:F )?(\d{3})\b/, '$1:']],
   FIAT: [
     [/^500 E\b/, '500: EV'],
     [/^ABARTH/, '500 ABARTH'],
@@ -78,12 +84,13 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
     [/^POLICE INTERCEPTOR UTILITY?/, 'EXPLORER POLICE'],
     [/^F 53\b/, 'MOTORHOME CHASSIS'],
     [/^F 59\b/, 'COMMERCIAL CHASSIS'],
+    [/^NAVIGATOR (EL|EXTENDED)/, 'NAVIGATOR L'],
     [/^LCF/, 'LOW CAB FORWARD'],
   ],
   GMC: [
     ...GENERAL_MOTORS_TRUCKS,
     [/^(SANANA|SAVANNAH?|G(?= [1-4]500))\b/, 'SAVANA'],
-    [/^YUKON DENALI XL/, 'YUKON XL DENALI'],
+    [/^YUKON (.+) XL\b/, 'YUKON XL $1'],
   ],
   HONDA: [
     [/^CIVIC (.+) (TYPE R|SI)\b/, 'CIVIC $2 $1'],
@@ -95,6 +102,8 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
     [/\bN LINE\b/, 'NLINE'],
   ],
   INFINITI: [
+    // vPIC decodes the 2013 EX37 as an EX35.
+    [/^EX 3[57]\b/, 'EX'],
     [/^(EX|FX|JX|M|G|I)\b/, '$1:'],
     [/^Q 70 L\b/, 'Q 70: L'],
   ],
@@ -104,7 +113,6 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
   ],
   KIA: [[/^LD /, '']],
   LANDROVER: [[/^EVOQUE/, 'RANGE ROVER EVOQUE']],
-  LINCOLN: [[/^NAVIGATOR (EL|EXTENDED)/, 'NAVIGATOR L']],
   MAZDA: [
     [/^(?:MAZDA)?SPEED ([36])/, '$1 MAZDASPEED'],
     [/^MIATA/, 'MX 5'],

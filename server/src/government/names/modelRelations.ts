@@ -1,20 +1,3 @@
-/**
- * Vehicles whose model vPIC states partly in another field. Each pattern is matched against
- * `<make group>:<model>:<series and trim>:<powertrain>`, and the result is the model's name.
- */
-export const MODEL_CORRECTIONS: [pattern: RegExp, model: string][] = [
-  [/^(?:CHEVROLET|GMC):(BLAZER|EQUINOX|SILVERADO|SIERRA):.*:electric/, '$1 EV'],
-  [/^AUDI:(S?Q 8|[AS] 6):.*:electric/, '$1 E-TRON'],
-  [/^CADILLAC:ESCALADE:.*\bESV\b.*/, 'ESCALADE ESV'],
-  [/^GMC:YUKON:.*\bXL\b.*/, 'YUKON XL'],
-  [/^HONDA:CIVIC:(SI|TYPE R)\b.*/, 'CIVIC $1'],
-  [/^SUBARU:IMPREZA:.*\b(WRX|STI)\b.*/, 'WRX'],
-  [/^TOYOTA:PRIUS:(ZVW 35 L:.*|.*:plugInHybrid)/, 'PRIUS PRIME/PRIUS'],
-  [/^TOYOTA:RAV 4:.*:plugInHybrid/, 'RAV4 PRIME'],
-  [/^VOLKSWAGEN:GOLF:(GTI|R)\b.*/, 'GOLF $1'],
-  [/^VOLKSWAGEN:JETTA:.*\bGLI\b.*/, 'JETTA/JETTA GLI'],
-];
-
 interface ParentRule {
   /** Matched against `<make group>:<model key>`. */
   pattern: RegExp;
@@ -25,30 +8,41 @@ interface ParentRule {
 
 /** Models that the sources also file under a broader name, such as Civic for a Civic Si. */
 export const PARENT_RULES: ParentRule[] = [
-  { pattern: /^AUDI:(A[46])ALLROAD$/, parentKey: 'ALLROAD' },
+  { pattern: /^AUDI:A[46]ALLROAD$/, parentKey: 'ALLROAD' },
   { pattern: /^AUDI:TT(S|RS)$/, parentKey: 'TT' },
   { pattern: /^BUICK:REGALTOURX$/, parentKey: 'REGAL' },
+  { pattern: /^CADILLAC:ESCALADEESV$/, parentKey: 'ESCALADE' },
   { pattern: /^CHEVROLET:(CRUZE|IMPALA|MALIBU|TRAVERSE)(LIMITED|CLASSIC)$/, parentKey: '$1' },
-  { pattern: /^(CHEVROLET|GMC):(SILVERADO|SIERRA|CK)$/, parentKey: 'FULLSIZEPICKUP' },
+  { pattern: /^(CHEVROLET|GMC):(SILVERADO|SIERRA|CK)$/, parentKey: 'TRUCK', lastYear: 2002 },
+  { pattern: /^(CHEVROLET|GMC):(EXPRESS|SAVANA)$/, parentKey: 'TRUCK' },
+  { pattern: /^(CHEVROLET|GMC):(EXPRESS|SAVANA|VANDURA|RALLY)$/, parentKey: 'GSERIES' },
+  { pattern: /^(CHEVROLET|GMC):(SILVERADO|SIERRA)$/, parentKey: 'CK' },
+  { pattern: /^CHEVROLET:CK$/, parentKey: 'SILVERADO', lastYear: 1998 },
   { pattern: /^FORD:E[1-5]50$/, parentKey: 'ESERIES' },
   { pattern: /^FORD:F[1-7]50$/, parentKey: 'FSERIES' },
   {
-    pattern: /^FORD:(EXPEDITION|EXPLORER|F150|MUSTANG)(EL|MAX|SPORT|HERITAGE|GTD)$/,
+    pattern: /^FORD:(EXPEDITION|EXPLORER|F150|MUSTANG|NAVIGATOR)(L|EL|MAX|SPORT|HERITAGE|GTD)$/,
     parentKey: '$1',
   },
-  { pattern: /^GMC:HUMMEREV(PICKUP|SUV)$/, parentKey: 'HUMMEREV' },
+  { pattern: /^GMC:YUKONXL$/, parentKey: 'YUKON' },
   { pattern: /^HONDA:CIVIC(SI|TYPER)$/, parentKey: 'CIVIC' },
   { pattern: /^HYUNDAI:SANTAFE(SPORT|XL)$/, parentKey: 'SANTAFE' },
-  { pattern: /^INFINITI:QX(4|56)$/, parentKey: 'QX' },
   { pattern: /^JEEP:(GRANDCHEROKEE|GRANDWAGONEER|WAGONEER|WRANGLER)(L|JK)$/, parentKey: '$1' },
   { pattern: /^KIA:FORTEKOUP$/, parentKey: 'FORTE' },
-  { pattern: /^LINCOLN:NAVIGATORL$/, parentKey: 'NAVIGATOR' },
-  { pattern: /^MITSUBISHI:(LANCER|MIRAGE)(SPORTBACK|G4)$/, parentKey: '$1' },
-  { pattern: /^NISSAN:(VERSA|KICKS)(NOTE|PLAY)$/, parentKey: '$1' },
+  { pattern: /^MITSUBISHI:LANCERSPORTBACK$/, parentKey: 'LANCER' },
+  { pattern: /^NISSAN:KICKSPLAY$/, parentKey: 'KICKS' },
+  { pattern: /^SATURN:([LS])[CLSW]?\d*$/, parentKey: '$1SERIES' },
+  { pattern: /^SUBARU:OUTBACK$/, parentKey: 'LEGACY', lastYear: 2004 },
   { pattern: /^SUBARU:WRX$/, parentKey: 'IMPREZA', lastYear: 2014 },
-  {
-    pattern: /^VOLKSWAGEN:(GOLF|JETTA|TIGUAN)(GLI|SPORTWAGEN|ALLTRACK|LIMITED|III)$/,
-    parentKey: '$1',
-  },
+  { pattern: /^TOYOTA:PRIUSPRIME$/, parentKey: 'PRIUS', lastYear: 2015 },
+  { pattern: /^VOLKSWAGEN:GOLFALLTRACK$/, parentKey: 'GOLFSPORTWAGEN' },
+  { pattern: /^VOLKSWAGEN:GOLF(III|R)$/, parentKey: 'GOLF', lastYear: 2013 },
+  { pattern: /^VOLKSWAGEN:(JETTA|TIGUAN)(GLI|SPORTWAGEN|LIMITED)$/, parentKey: '$1' },
   { pattern: /^VOLVO:(\w+)CC$/, parentKey: '$1' },
 ];
+
+/** Makes whose recalls name one model for the whole range. */
+export const RELATED_KEYS_BY_MAKE: Partial<Record<string, string[]>> = { MINI: ['COOPER'] };
+
+/** Models that only EPA lists under another's name. */
+export const EPA_PARENT_KEYS: Partial<Record<string, string>> = { VERSANOTE: 'VERSA' };

@@ -9,7 +9,7 @@ const NON_TRIM_WORDS =
 
 /** Versions that a VIN identifies, so that a vehicle without the word is not one of them. */
 const SPECIAL_VERSION =
-  /\b(SRT|TRACKHAWK|TRX|RHO|RAPTOR|GT 350|GT 500|RS|ST|SS|Z 06|ZR [12]|ZL 1|E RAY|NISMO|ABARTH|JCW|MAYBACH|ALPINA|WILDERNESS|TYPE S|POLICE|PURSUIT|SPECIAL SERVICE|TAXI|LIMO|HEARSE|LIVERY|CHASSIS|RHD|CNG)\b|^[MV]\b(?! \d\b(?! WD))/;
+  /\b(SRT|TRACKHAWK|TRX|RHO|RAPTOR|GT 350|GT 500|RS|ST|SS|Z 06|ZR [12]|ZL 1|E RAY|NISMO|ABARTH|JCW|MAYBACH|ALPINA|WILDERNESS|TYPE S|POLICE|PURSUIT|SPECIAL SERVICE|TAXI|LIMO|HEARSE|LIVERY|CHASSIS|RHD|CNG|CLASSIC|WK|EXT)\b|^DRIVER$|^[MV]\b(?! \d\b(?! WD))/;
 
 /** Returns the word count of the longest alternative in `qualifier` that `trim` contains in full. */
 function countMatchedWords(qualifier: string, trim: string): number {

@@ -1,12 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
-import { recallCampaigns, recallModels } from '../../database/catalogSchema/government.ts';
+import { recallModels } from '../../database/catalogSchema/government.ts';
 import type { Database } from '../../database/openDatabase.ts';
-import { listDistinct } from '../collections.ts';
-import {
-  defineGovernmentSection,
-  type GovernmentReader,
-  isAbsenceCertain,
-} from '../defineGovernmentSection.ts';
+import { defineGovernmentSection, type GovernmentReader } from '../defineGovernmentSection.ts';
+import { createRecallFinder } from './createRecallFinder.ts';
 import { type Recall, type Recalls, recallsSchema } from './recallsSchema.ts';
 import { type RecallPeriod, recallsSource } from './recallsSource.ts';
 
@@ -21,11 +17,7 @@ function compareRecalls(first: Recall, second: Recall): number {
 }
 
 function createReader(catalog: Database): GovernmentReader<Recalls> {
-  const selectCampaign = catalog
-    .select({ recall: recallCampaigns.recall })
-    .from(recallCampaigns)
-    .where(eq(recallCampaigns.campaignNumber, sql.placeholder('campaignNumber')))
-    .prepare();
+  const findRecalls = createRecallFinder(catalog);
   const selectPeriodRow = catalog
     .select()
     .from(recallModels)
@@ -39,13 +31,11 @@ function createReader(catalog: Database): GovernmentReader<Recalls> {
   }
 
   return request => {
-    const { identity, resolver } = request;
-    const rows = resolver.indexes.recalls.findRows(identity);
-    const recalls = listDistinct(rows.map(row => row.campaignNumber)).flatMap(
-      campaignNumber => selectCampaign.get({ campaignNumber })?.recall ?? [],
-    );
+    const recalls = findRecalls(request);
     const isReportable =
-      recalls.length > 0 || (hasEveryFile(identity.year) && isAbsenceCertain(request, 'recalls'));
+      recalls.length > 0 ||
+      (hasEveryFile(request.vehicle.year) &&
+        request.isAbsenceCertain(request.resolver.indexes.recalls));
     return isReportable ? { recalls: recalls.sort(compareRecalls) } : null;
   };
 }

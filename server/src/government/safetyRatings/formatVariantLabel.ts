@@ -1,4 +1,4 @@
-import { normalizeName } from '../../decoder/display/titleCase.ts';
+import { capitalizeWord, normalizeName } from '../../decoder/display/titleCase.ts';
 import type { RatingRow } from './safetyRatingsSource.ts';
 
 const BODY_ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
@@ -15,6 +15,8 @@ const BODY_ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
   [/w\/sab/, 'with side air bags'],
   [/suv/, 'SUV'],
 ];
+
+const SHORT_WORD = /\b(ALL|IN|LOW|MED|NEW|NO|RAM)\b/g;
 
 const RELEASE_LABELS: Partial<Record<string, string>> = { 2: 'later release', 3: 'latest release' };
 
@@ -35,6 +37,6 @@ export function formatVariantLabel(row: RatingRow): string {
   return details.reduce(
     (label, detail) =>
       label.toLowerCase().includes(detail.toLowerCase()) ? label : `${label}, ${detail}`,
-    normalizeName(row.MODEL),
+    normalizeName(row.MODEL).replace(SHORT_WORD, capitalizeWord),
   );
 }

@@ -4,10 +4,22 @@ import { defineGovernmentSection, type GovernmentRequest } from '../defineGovern
 import { narrowByBody } from '../names/bodies.ts';
 import { preferOwnModel } from '../names/createModelIndex.ts';
 import { narrowByTrim } from '../names/narrowByTrim.ts';
-import { type Rating, type SafetyRatings, safetyRatingsSchema } from './safetyRatingsSchema.ts';
+import {
+  type RatedVariant,
+  type Rating,
+  type SafetyRatings,
+  safetyRatingsSchema,
+} from './safetyRatingsSchema.ts';
 import { safetyRatingsSource, type TestedVehicle } from './safetyRatingsSource.ts';
 
 const FIRST_YEAR_OF_CURRENT_TESTS = 2011;
+
+/** NHTSA lists some variants twice, once without the results of their crash tests. */
+function removeUnratedDuplicates(variants: TestedVehicle[]): TestedVehicle[] {
+  const isTested = ({ rating }: TestedVehicle): boolean => rating.crashTests.length > 0;
+  const testedLabels = variants.filter(isTested).map(variant => variant.label);
+  return variants.filter(variant => isTested(variant) || !testedLabels.includes(variant.label));
+}
 
 /** Returns the variants that NHTSA lists and the VIN does not rule out. */
 export function selectVariants({
@@ -18,14 +30,18 @@ export function selectVariants({
   const modelRows = preferOwnModel(resolver.indexes.safetyRatings.findRows(identity), identity);
   const [powertrain] = identity.powertrains;
   const powertrainRows = preferItems(modelRows, ({ name }) => name.powertrain === powertrain);
-  const bodyRows = narrowByBody(powertrainRows, vehicle, row => row.vehicle.body);
+  // NHTSA can list a hatchback as a sedan, but a closed car's tests never cover a convertible.
+  const bodyRows = narrowByBody(powertrainRows, vehicle, row => row.vehicle.body).filter(
+    ({ vehicle: { body } }) =>
+      vehicle.bodyType !== 'convertible' || body === 'convertible' || body === null,
+  );
   const driveRows = bodyRows.filter(
     ({ vehicle: { drivenWheelCount } }) =>
       !drivenWheelCount ||
       !identity.drivenWheelCount ||
       drivenWheelCount === identity.drivenWheelCount,
   );
-  return narrowByTrim(driveRows, identity).map(row => row.vehicle);
+  return removeUnratedDuplicates(narrowByTrim(driveRows, identity).map(row => row.vehicle));
 }
 
 /** Keeps each figure on which all of `ratings` agree. */
@@ -44,6 +60,20 @@ function mergeRatings(ratings: Rating[]): Rating {
   };
 }
 
+/** Numbers the variants that NHTSA lists under one name. */
+function labelVariant(
+  variant: TestedVehicle,
+  _index: number,
+  variants: TestedVehicle[],
+): RatedVariant {
+  const { label, rating } = variant;
+  const duplicates = variants.filter(other => other.label === label);
+  return {
+    label: duplicates.length > 1 ? `${label} (${duplicates.indexOf(variant) + 1})` : label,
+    ...rating,
+  };
+}
+
 function readSafetyRatings(request: GovernmentRequest): SafetyRatings | null {
   const variants = selectVariants(request);
   if (variants.length === 0) return null;
@@ -52,7 +82,7 @@ function readSafetyRatings(request: GovernmentRequest): SafetyRatings | null {
   return {
     ...mergeRatings(ratings),
     isPre2011: request.vehicle.year < FIRST_YEAR_OF_CURRENT_TESTS,
-    variants: isUnanimous ? [] : variants.map(({ label, rating }) => ({ label, ...rating })),
+    variants: isUnanimous ? [] : variants.map(labelVariant),
   };
 }
 

@@ -5,7 +5,8 @@ const MIN_UPPER_CASE_SHARE = 0.9;
 const WORD = /[A-Z\d]+(?:'[A-Z]+)?/gi;
 const SENTENCE_BOUNDARY = /(?<=[.!?]"?)(?<!\b(?:INC|CO|CORP|LTD|NO|[A-Z]\.[A-Z])\.) /;
 /** The files drop line breaks, which joins sentences: "FIRE.THE DEALER". */
-const UNSPACED_PERIOD = /(?<=[A-Z\d)]{2})(?<!WWW)\.(?!(?:COM|GOV|DOT|NET|ORG)\b)(?=[A-Z]{2}|A )/g;
+const UNSPACED_PERIOD =
+  /(?<=[A-Za-z]{2}|[\d)])(?<!WWW|www)\.(?!(?:COM|GOV|DOT|NET|ORG)\b|\S*@)(?=[A-Z][A-Za-z]|A )/g;
 
 function isUpperCase(sentence: string): boolean {
   const letters = sentence.replace(/[^A-Z]/gi, '');

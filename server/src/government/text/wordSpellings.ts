@@ -1,9 +1,9 @@
-/** Acronyms with a vowel. A word without one stays in capitals unless it is listed in `UNITS`. */
+/** Acronyms with a vowel. A word without one stays in capitals unless it is listed in `ABBREVIATIONS`. */
 const ACRONYMS = `ABS AC ACM ACU ADAS AEB AQ ATF AWD CO2 DOT DOHC EA EBCM ECM ECU EGR EPA EPAS EPS ESC ESP EV EVAP
   EWR FCA GAWR HID HVAC ID II III IR IV LED LLC MIL MY NASA NCAP NHTSA OBD OCS ODI OE OEM ORC PE PSAN PTO RAV SAE
   SUV TIPM TTY USA VIN VOQ VSA SUVs VINs VOQs`;
 
-const UNITS = 'ft km lb lbs mm mph vs Mr St';
+const ABBREVIATIONS = 'ft km lb lbs mm mph vs www http Mr St';
 
 const PROPER_NOUNS = `January February March April June July August September October November December
   Alabama Alaska Arizona Arkansas California Carolina Colorado Columbia Connecticut Dakota Delaware Florida
@@ -14,12 +14,14 @@ const PROPER_NOUNS = `January February March April June July August September Oc
   Benz Bosch Chrysler DaimlerChrysler Firestone Ford Goodyear Honda Hyundai Mercedes Nissan Takata Toyota Volkswagen`;
 
 export const WORD_SPELLINGS: ReadonlyMap<string, string> = new Map(
-  `${ACRONYMS} ${UNITS} ${PROPER_NOUNS}`.split(/\s+/).map(word => [word.toUpperCase(), word]),
+  `${ACRONYMS} ${ABBREVIATIONS} ${PROPER_NOUNS}`
+    .split(/\s+/)
+    .map(word => [word.toUpperCase(), word]),
 );
 
 /** Names that consist of common words, so that only the whole phrase is capitalized. */
 export const PROPER_PHRASE =
-  /\b(general motors|united states|rhode island|new (york|jersey|hampshire|mexico)|(north|south) (america|carolina|dakota)|west virginia|district(?= of columbia)|national highway traffic safety administration|federal motor vehicle safety standards?|may(?=,? \d))\b/gi;
+  /\b(general motors|united states|rhode island|new (york|jersey|hampshire|mexico)|(north|south) (america|carolina|dakota)|west virginia|district(?= of columbia)|national highway traffic safety administration|federal motor vehicle safety standards?|office(?= of defects)|defects investigation|no(?=\. ?\d)|may(?=,? \d))\b/gi;
 
 /** Words of model names that are more often common words in a recall's text. */
 export const GENERIC_NAME_WORD =
