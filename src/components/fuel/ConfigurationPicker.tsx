@@ -6,9 +6,9 @@ import { UNIT_LABELS } from '../../utils/fuelEconomy';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
+import { RadioRow } from '../RadioRow';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { ConfigurationOption } from './ConfigurationOption';
 
 interface ConfigurationPickerProps {
   vin: string;
@@ -43,19 +43,19 @@ export function ConfigurationPicker({ vin }: ConfigurationPickerProps): ReactEle
           <Text color="foregroundMuted">
             The VIN doesn't tell these apart. Your choice also sets emissions and fuel cost.
           </Text>
-          <Column role="radiogroup" gap={8}>
+          <Column role="radiogroup" gap={2}>
             {configurations.map(({ id, label, unit, mpgCombined, mpgCity, mpgHighway }) => (
-              <ConfigurationOption
+              <RadioRow
                 key={id}
-                title={label}
-                subtitle={`${mpgCombined} ${UNIT_LABELS[unit]} · ${mpgCity} city · ${mpgHighway} highway`}
+                label={label}
+                caption={`${mpgCombined} ${UNIT_LABELS[unit]} · ${mpgCity} city · ${mpgHighway} hwy`}
                 isSelected={id === chosenId}
                 onPress={() => chooseConfiguration(id)}
               />
             ))}
-            <ConfigurationOption
-              title="I'm not sure"
-              subtitle="Show the range"
+            <RadioRow
+              label="I'm not sure"
+              caption="Show the range"
               isSelected={!chosen}
               onPress={() => chooseConfiguration(null)}
             />
