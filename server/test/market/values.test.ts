@@ -93,6 +93,14 @@ test('the range is wider for a model year with fewer listings', async () => {
   expect(fixture.readMarket({ year: 2020 }).spread).toBeGreaterThan(fixture.readMarket().spread);
 });
 
+test('the range widens with the distance from the listed model years', async () => {
+  await fixture.importRecords(fixture.buildRecords(50));
+
+  expect(fixture.readMarket({ year: 2023 }).spread).toBeGreaterThan(
+    fixture.readMarket({ year: 2020 }).spread,
+  );
+});
+
 test('valueSteps sum to retailValue at any mileage', async () => {
   await importVariedListings();
 

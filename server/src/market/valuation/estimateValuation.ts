@@ -1,6 +1,6 @@
 import { max, min, sum } from 'simple-statistics';
 import type { ValueBasis } from '../marketSchema.ts';
-import { PRIOR_SPREAD } from './calculateSpread.ts';
+import { calculatePriorSpread } from './calculateSpread.ts';
 import {
   MILEAGE_UNIT,
   MIN_LISTING_COUNT,
@@ -8,6 +8,7 @@ import {
   type Term,
   TERMS,
   type VehicleIdentity,
+  type YearSummary,
 } from './priceModel.ts';
 
 /** Higher odometer readings in feeds are mostly typos and placeholders such as 999,999. */
@@ -17,6 +18,9 @@ export const MAX_VALUED_MILEAGE = 400_000;
 const MAX_YEAR_DIFFERENCE = 5;
 const MAX_MILEAGE_EXTRAPOLATION = 150_000;
 const MAX_PRICE_MULTIPLE = 2;
+
+/** An assumption: the spread that each year of extrapolation adds. */
+const SPREAD_PER_YEAR_DIFFERENCE = 0.02;
 
 /** Per mile. Noise in a small pool must not make a value rise with mileage. */
 const MAX_MILEAGE_SLOPE = -0.005 / MILEAGE_UNIT;
@@ -49,6 +53,16 @@ function sumTerms(
   );
 }
 
+function extrapolateSpread(listedYears: YearSummary[], unlistedYear: number): number {
+  return min(
+    listedYears.map(
+      ({ year, medianPrice }) =>
+        calculatePriorSpread(medianPrice) +
+        SPREAD_PER_YEAR_DIFFERENCE * Math.abs(year - unlistedYear),
+    ),
+  );
+}
+
 /** Returns null when too few listings are near the model year of `vehicle`. */
 export function estimateValuation(
   priceModel: PriceModel,
@@ -69,7 +83,7 @@ export function estimateValuation(
       trim: sumTerms(priceModel, vehicle, meanMileage, 'trim'),
     },
     mileageSlope: Math.min(mileageSlope, MAX_MILEAGE_SLOPE),
-    spread: priceModel.spreadsByYear[vehicle.year] ?? PRIOR_SPREAD,
+    spread: priceModel.spreadsByYear[vehicle.year] ?? extrapolateSpread(nearYears, vehicle.year),
     maxMileage: Math.min(maxListedMileage + MAX_MILEAGE_EXTRAPOLATION, MAX_VALUED_MILEAGE),
     maxValue: MAX_PRICE_MULTIPLE * max(nearYears.map(({ maxPrice }) => maxPrice)),
     basis: {

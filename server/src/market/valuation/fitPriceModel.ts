@@ -29,6 +29,7 @@ function summarizePool(listings: PricedListing[]): PoolSummary {
       listingCount: yearListings.length,
       meanMileage: Math.round(mean(yearListings.map(({ mileage }) => mileage))),
       maxMileage: max(yearListings.map(({ mileage }) => mileage)),
+      medianPrice: median(yearListings.map(({ price }) => price)),
       maxPrice: max(yearListings.map(({ price }) => price)),
     })),
   };
@@ -76,9 +77,9 @@ export function fitPriceModel(listings: PricedListing[]): {
     predictors.map(predictor => [predictor.name, getCoefficientsByKey(predictor)]),
   );
   const spreadsByYear = Object.fromEntries(
-    pool.years.map(({ year }) => {
+    pool.years.map(({ year, medianPrice }) => {
       const yearResiduals = residuals.filter((_, row) => listings[row]?.year === year);
-      return [year, roundParameter(calculateSpread([...yearResiduals]))];
+      return [year, roundParameter(calculateSpread([...yearResiduals], medianPrice))];
     }),
   );
   return { priceModel: { ...pool, coefficients, spreadsByYear }, residuals };

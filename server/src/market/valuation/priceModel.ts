@@ -16,6 +16,7 @@ export interface YearSummary {
   listingCount: number;
   meanMileage: number;
   maxMileage: number;
+  medianPrice: number;
   maxPrice: number;
 }
 
