@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Rect } from 'react-native-svg';
-import { colors, fonts, type Tone } from '../../constants/theme';
+import { type ColorName, colors, fonts } from '../../constants/theme';
 import { clamp } from '../../utils/math';
 import { ChartLabel } from './ChartLabel';
 import type { ChartPoint, Plot } from './createPlot';
@@ -14,7 +14,7 @@ const AVERAGE_CHARACTER_WIDTH = 5.6;
 
 export interface Marker extends ChartPoint {
   label: string;
-  tone: Tone;
+  color: ColorName;
 }
 
 interface ChartMarkerProps extends Marker {
@@ -22,7 +22,7 @@ interface ChartMarkerProps extends Marker {
 }
 
 /** A highlighted point with a label that stays inside the plot. */
-export function ChartMarker({ plot, x, y, label, tone }: ChartMarkerProps): ReactElement {
+export function ChartMarker({ plot, x, y, label, color }: ChartMarkerProps): ReactElement {
   const center = { cx: plot.scaleX(x), cy: plot.scaleY(y) };
   const labelWidth = label.length * AVERAGE_CHARACTER_WIDTH + 2 * LABEL_PADDING;
   const labelLeft = clamp(center.cx - labelWidth / 2, plot.left, plot.right - labelWidth);
@@ -30,7 +30,7 @@ export function ChartMarker({ plot, x, y, label, tone }: ChartMarkerProps): Reac
   const labelTop = center.cy + (fitsBelow ? LABEL_OFFSET : -LABEL_OFFSET - LABEL_HEIGHT);
 
   return (
-    <G fill={colors[tone]}>
+    <G fill={colors[color]}>
       <Circle {...center} r={10} fillOpacity={0.25} />
       <Circle {...center} r={5.5} stroke={colors.card} strokeWidth={2} />
       <Rect

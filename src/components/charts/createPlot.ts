@@ -1,7 +1,7 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 /** Room for the axis labels, and for a marker at the edge of the plot. */
-const MARGINS = { top: 12, right: 10, bottom: 26, left: 48 };
+const MARGINS = { top: 12, right: 10, bottom: 26, left: 52 };
 
 const Y_TICK_COUNT = 3;
 

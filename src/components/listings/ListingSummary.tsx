@@ -18,7 +18,7 @@ export function ListingSummary({ listing }: ListingSummaryProps): ReactElement {
   const { price, isLive, source, city, state, totalPriceCut } = listing;
   return (
     <>
-      <Column gap={2}>
+      <Column gap={6}>
         <Row wrap gap={4} justify="space-between">
           {price === null ? (
             <Text preset="sectionTitle">No price given</Text>

@@ -14,7 +14,8 @@ import { IconButton } from '../IconButton';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { PhotoImage } from './PhotoImage';
+import { ZoomArea } from './ZoomArea';
 
 export interface PhotoPagerProps {
   photos: ListingPhoto[];
@@ -40,27 +41,29 @@ export function PhotoPager({
 
   return (
     <>
-      <FlatList
-        ref={listRef}
-        horizontal
-        pagingEnabled
-        scrollEnabled={!isZoomed}
-        showsHorizontalScrollIndicator={false}
-        data={photos}
-        keyExtractor={item => item.photoId}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
-        windowSize={3}
-        getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
-        }
-        renderItem={({ item }) => (
-          <View style={[styles.page, pageSize]}>
-            <ZoomablePhoto photoId={item.photoId} onZoomChange={setIsZoomed} />
-          </View>
-        )}
-      />
+      <ZoomArea onZoomChange={setIsZoomed}>
+        <FlatList
+          ref={listRef}
+          horizontal
+          pagingEnabled
+          scrollEnabled={!isZoomed}
+          showsHorizontalScrollIndicator={false}
+          data={photos}
+          keyExtractor={item => item.photoId}
+          initialScrollIndex={initialIndex}
+          initialNumToRender={1}
+          windowSize={3}
+          getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
+          onScroll={({ nativeEvent }) =>
+            setPageIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
+          }
+          renderItem={({ item }) => (
+            <View style={pageSize}>
+              <PhotoImage photoId={item.photoId} size="full" contentFit="contain" />
+            </View>
+          )}
+        />
+      </ZoomArea>
       <Row justify="space-between" style={[styles.controls, { top: insets.top + spacing.gap }]}>
         <Pill label={`${pageIndex + 1} of ${photos.length}`} />
         <IconButton icon={X} label="Close" onPress={onClose} />
@@ -92,7 +95,6 @@ export function PhotoPager({
 }
 
 const styles = StyleSheet.create({
-  page: { overflow: 'hidden' },
   controls: { position: 'absolute', left: spacing.screen, right: spacing.screen },
   caption: {
     paddingHorizontal: 8,

@@ -34,5 +34,5 @@ export function PhotoViewer(props: Omit<PhotoPagerProps, 'pageSize'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
+  root: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
 });

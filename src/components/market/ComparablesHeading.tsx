@@ -29,7 +29,7 @@ export function ComparablesHeading({ market, sortControl }: ComparablesHeadingPr
       <SectionHeading title="Nearby listings" action={shownCount > 1 && sortControl} />
       <Text preset="small" color="foregroundMuted" style={styles.note}>
         {shownCount < market.compCount && `The ${shownCount} most similar of `}
-        {describeSearchArea(market)}. Under and over compare each price with that car’s own
+        {describeSearchArea(market)}. Under and over compare each price with that car's own
         estimated value.
       </Text>
     </>

@@ -10,14 +10,17 @@ import { Pill } from '../Pill';
 import type { ModuleCardProps } from '../report/defineModule';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { PriceWarnings } from './PriceWarnings';
 
 /** Plots this vehicle among its comparables, at its asking price or else at its estimated value. */
 export function PriceMileageCard({ vehicle, market }: ModuleCardProps<'market'>): ReactElement {
   const [askingPrice] = useReportInput(vehicle.vin, 'askingPrice');
   const verdict = usePriceVerdict(vehicle.vin);
   const price = askingPrice ?? getMarketValues(market).retail;
-  const label = askingPrice === null ? 'This car’s value' : 'This car';
+  const label = askingPrice === null ? "This car's value" : 'This car';
   const listingCount = formatCount(market.comparables.length, 'nearby listing');
+  // The comparables are drawn in the accent color, which would hide the marker among them.
+  const markerColor = verdict && verdict.tone !== 'accent' ? verdict.tone : 'foreground';
 
   return (
     <Card>
@@ -39,14 +42,15 @@ export function PriceMileageCard({ vehicle, market }: ModuleCardProps<'market'>)
           yLow: low,
           yHigh: high,
         }))}
-        marker={{ x: market.mileage, y: price, label, tone: verdict?.tone ?? 'chartViolet' }}
+        marker={{ x: market.mileage, y: price, label, color: markerColor }}
         formatX={miles => `${formatThousandsTick(miles)} mi`}
         formatY={formatDollarTick}
       />
       <Text preset="small" color="foregroundMuted">
         {market.comparables.length > 0 && 'Each dot is a nearby listing. '}
-        The line is this car’s estimated value, and the band is its likely range.
+        The line is this car's estimated value, and the band is its likely range.
       </Text>
+      {verdict && <PriceWarnings vin={vehicle.vin} verdict={verdict} />}
     </Card>
   );
 }

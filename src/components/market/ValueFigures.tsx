@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Market } from '../../services/api/generated/schema';
 import { formatDollars } from '../../utils/format';
-import {
-  describeEstimate,
-  formatDollarRange,
-  type MarketValues,
-} from '../../utils/market/marketValues';
+import { formatDollarRange, type MarketValues } from '../../utils/market/marketValues';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
 import { Row } from '../Row';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
+import { EstimateNote } from './EstimateNote';
 
 interface ValueFiguresProps {
   market: Market;
@@ -27,7 +24,7 @@ export function ValueFigures({ market, values }: ValueFiguresProps): ReactElemen
           label={isLocal ? 'Dealer retail' : 'National retail'}
           value={formatDollars(values.retail)}
         />
-        <Column accessible gap={0}>
+        <Column accessible gap={0} align="flex-end">
           <Text preset="caption" color="foregroundMuted">
             Likely range
           </Text>
@@ -41,9 +38,7 @@ export function ValueFigures({ market, values }: ValueFiguresProps): ReactElemen
           { label: 'National', value: isLocal ? formatDollars(market.nationalValue) : null },
         ]}
       />
-      <Text preset="small" color={market.isMileageAssumed ? 'warning' : 'foregroundMuted'}>
-        {describeEstimate(market)}
-      </Text>
+      <EstimateNote market={market} />
     </>
   );
 }

@@ -1,11 +1,9 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { usePriceVerdict } from '../../hooks/usePriceVerdict';
 import { useReportInput } from '../../hooks/useReportInput';
 import { formatDollars, formatMiles } from '../../utils/format';
 import { describeSearchArea } from '../../utils/market/marketValues';
-import { Banner } from '../Banner';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
@@ -14,6 +12,7 @@ import { MissingInputChip } from '../report/ReportInputTiles';
 import { Text } from '../Text';
 import { ListingAutofill } from './ListingAutofill';
 import { PriceGauge } from './PriceGauge';
+import { PriceWarnings } from './PriceWarnings';
 
 function PricePrompt({ vehicle: { vin } }: ModuleCardProps): ReactElement {
   const [askingPrice] = useReportInput(vin, 'askingPrice');
@@ -48,7 +47,7 @@ function PriceCheckCard({ vehicle, market }: ModuleCardProps<'market'>): ReactEl
   const verdict = usePriceVerdict(vehicle.vin);
   if (!verdict) return <PricePrompt vehicle={vehicle} />;
 
-  const { difference, scope, tone, label, advice } = verdict;
+  const { difference, scope, tone } = verdict;
   return (
     <>
       <Figure
@@ -57,9 +56,7 @@ function PriceCheckCard({ vehicle, market }: ModuleCardProps<'market'>): ReactEl
         color={tone}
       />
       <PriceGauge verdict={verdict} />
-      {advice !== null && (
-        <Banner icon={TriangleAlert} tone={tone} title={label} message={advice} />
-      )}
+      <PriceWarnings vin={vehicle.vin} verdict={verdict} />
       <Text preset="small" color="foregroundMuted">
         {scope === 'local'
           ? `An estimate, from ${describeSearchArea(market)}.`

@@ -18,7 +18,7 @@ export const VALUE_METHOD: MethodParagraph[] = [
     text: 'Trade-in is retail minus the usual gap between auction and retail prices. It is not an offer. We assume that a private sale lands between trade-in and retail.',
   },
   {
-    heading: 'What we can’t see',
+    heading: "What we can't see",
     text: 'These are asking prices, not sale prices. Condition, options, accidents and title can change what this car is worth.',
   },
 ];

@@ -40,7 +40,7 @@ export interface OdometerWarning {
 function createWarning(earlier: MileageReading, laterReading: string): OdometerWarning {
   return {
     title: 'A listing showed more miles',
-    message: `${earlier.source} listed it with ${formatMiles(earlier.mileage)} on ${formatDate(earlier.seenAt)}, but ${laterReading}. That is a typo or an odometer rollback. Check the title and service records.`,
+    message: `${earlier.source} listed it with ${formatMiles(earlier.mileage)} on ${formatDate(earlier.seenAt)}, but ${laterReading}. That could be a typo or an odometer rollback. Check the title and service records.`,
   };
 }
 

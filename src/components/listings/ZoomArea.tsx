@@ -1,16 +1,15 @@
 import { Zoomable } from '@likashefqet/react-native-image-zoom';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { PhotoImage } from './PhotoImage';
 
-interface ZoomablePhotoProps {
-  photoId: string;
+interface ZoomAreaProps {
+  children: ReactNode;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
-/** A photo that zooms with a pinch or a double tap. */
-export function ZoomablePhoto({ photoId, onZoomChange }: ZoomablePhotoProps): ReactElement {
+/** Zooms `children` with a pinch or a double tap. */
+export function ZoomArea({ children, onZoomChange }: ZoomAreaProps): ReactElement {
   const scale = useSharedValue(1);
   useAnimatedReaction(
     () => scale.get() > 1,
@@ -21,7 +20,7 @@ export function ZoomablePhoto({ photoId, onZoomChange }: ZoomablePhotoProps): Re
 
   return (
     <Zoomable isDoubleTapEnabled scale={scale}>
-      <PhotoImage photoId={photoId} size="full" contentFit="contain" />
+      {children}
     </Zoomable>
   );
 }
