@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { cardSurface } from './Card';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -29,13 +30,7 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      onShow={onShow}
-    >
+    <Overlay onRequestClose={onClose} onShow={onShow}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + spacing.screen }]}
@@ -60,7 +55,7 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,21 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors } from '../../constants/theme';
 import { Column } from '../Column';
+import { Overlay } from '../Overlay';
 import { PhotoPager, type PhotoPagerProps } from './PhotoPager';
 
 /** A full-screen photo viewer that is open while it is mounted. */
 export function PhotoViewer(props: Omit<PhotoPagerProps, 'pageSize'>): ReactElement {
   const [pageSize, setPageSize] = useState<PhotoPagerProps['pageSize'] | null>(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={props.onClose}
-    >
+    <Overlay animationType="fade" onRequestClose={props.onClose}>
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
         <Column
@@ -29,7 +24,7 @@ export function PhotoViewer(props: Omit<PhotoPagerProps, 'pageSize'>): ReactElem
           {pageSize && <PhotoPager {...props} pageSize={pageSize} />}
         </Column>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

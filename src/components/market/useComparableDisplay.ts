@@ -27,9 +27,11 @@ export function useComparableDisplay({ comparable, vehicle }: ComparableProps): 
     distance: `${distanceMi < 1 ? '<1 mi' : formatMiles(distanceMi)} away`,
     image: { bodyType, paintHex, photoUrl: usePhotoUrl(photoId, 'thumbnail') },
     openListing() {
-      if (listingUrl === null)
+      if (listingUrl === null) {
         showToast({ message: 'This listing came without a link.', isError: true });
-      else openUrl(listingUrl);
+      } else {
+        openUrl(listingUrl);
+      }
     },
   };
 }
