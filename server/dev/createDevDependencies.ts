@@ -25,6 +25,7 @@ export function createDevDependencies({
     fetchPhoto: addSamplePhotos(createPhotoFetcher()),
     logger: createLogger('warn'),
     mailer,
+    operator: { name: 'Sample Operator', email: 'support@lotlight.test' },
     publicUrl,
     rateLimits: {
       requestsPerMinute: HIGH_RATE_LIMIT,

@@ -8,6 +8,7 @@ import { handleError } from './http/handleError.ts';
 import { ProblemError } from './http/problems.ts';
 import { createRateLimiter } from './http/rateLimits.ts';
 import { createPhotoHandler } from './market/photos/photoRoute.ts';
+import { createLegalRouter } from './pages/createLegalRouter.ts';
 import { ROUTES } from './routes.ts';
 import { createServices } from './services.ts';
 
@@ -36,6 +37,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRouter(ROUTES, services));
   app.get('/auth/open', serveOpenAppPage);
+  app.use(createLegalRouter(dependencies.operator));
 
   app.use((_request, _response, next) => next(new ProblemError('notFound')));
   app.use(handleError);

@@ -22,6 +22,8 @@ const configurationSchema = z
     SMTP_USERNAME: z.string().optional(),
     SMTP_PASSWORD: z.string().optional(),
     MAIL_FROM: z.string().includes('@'),
+    OPERATOR_NAME: z.string(),
+    OPERATOR_EMAIL: z.email(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(

@@ -6,6 +6,7 @@ import type { Vehicle } from './decoder/vehicleSchema.ts';
 import type { RateLimits } from './http/rateLimits.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PhotoFetcher } from './market/photos/createPhotoFetcher.ts';
+import type { Operator } from './pages/operator.ts';
 
 /** What a store of user data needs. */
 export interface StoreDependencies {
@@ -24,6 +25,7 @@ export interface AppDependencies extends ReportDependencies {
   fetchPhoto: PhotoFetcher;
   logger: Logger;
   mailer: Mailer;
+  operator: Operator;
   /** The origin of emailed links, without a trailing slash. */
   publicUrl: string;
   rateLimits: RateLimits;

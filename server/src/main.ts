@@ -23,6 +23,7 @@ function createDependencies(configuration: Configuration): AppDependencies {
       requireTLS: true,
       auth: user && pass ? { user, pass } : undefined,
     }),
+    operator: { name: configuration.OPERATOR_NAME, email: configuration.OPERATOR_EMAIL },
     publicUrl: configuration.PUBLIC_URL,
     rateLimits: DEFAULT_RATE_LIMITS,
     trustedProxies: configuration.TRUSTED_PROXIES,

@@ -7,6 +7,8 @@ const VALID_ENVIRONMENT = {
   TRUSTED_PROXIES: '127.0.0.1, 10.0.0.0/8',
   SMTP_HOST: 'smtp.lotlight.test',
   MAIL_FROM: 'Lotlight <hello@lotlight.test>',
+  OPERATOR_NAME: 'Sample Operator',
+  OPERATOR_EMAIL: 'support@lotlight.test',
 };
 
 test('normalizes valid settings and applies the defaults', () => {
