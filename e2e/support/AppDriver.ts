@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DevSettings } from '../../dev/devSettings';
-import type { Session } from '../../src/services/api/generated/schema';
+import type { Session, Tier } from '../../src/services/api/generated/schema';
 import { API_URL } from './addresses';
 
 declare const devSettings: { setState: (settings: Partial<DevSettings>) => void };
@@ -30,13 +30,15 @@ export class AppDriver {
   }
 
   /** Creates the user and a session through the API, then opens Home. */
-  async signIn({ zip = '30301', searchedVins = [] as string[] } = {}) {
+  async signIn({ zip = '30301', searchedVins = [] as string[], tier = 'free' as Tier } = {}) {
     const { email } = this;
     await this.callApi('POST', '/auth/magic', { email });
     const { code } = await this.readLatestEmail();
     const session: Session = await this.callApi('POST', '/auth/verify', { email, code });
     this.sessionToken = session.sessionToken;
     await this.callApi('PATCH', '/profile', { zip });
+    if (tier !== 'free')
+      await this.callApi('PUT', '/dev/tier', { userId: session.profile.id, tier });
     for (const vin of searchedVins) await this.callApi('POST', '/search', { vin });
 
     // Metro's status page shares the preview's origin, and so its storage, without loading the app.

@@ -5,6 +5,7 @@ import type { AppDependencies } from '../src/dependencies.ts';
 import { createRouter } from '../src/http/createRouter.ts';
 import { handleError } from '../src/http/handleError.ts';
 import { createServices } from '../src/services.ts';
+import { defineTierRoute } from './billing/tierRoute.ts';
 import { defineFaultRoute, defineMailRoute, defineStatusRoute, QUOTA_ROUTE } from './devRoutes.ts';
 import type { Mailbox } from './mailbox.ts';
 import { createFaultRouter, type SectionFaults } from './sectionFaults.ts';
@@ -17,6 +18,7 @@ export function createDevApp(dependencies: AppDependencies, mailbox: Mailbox): E
     defineMailRoute(mailbox),
     defineStatusRoute(dependencies.catalog, mailbox),
     defineFaultRoute(faults),
+    defineTierRoute(dependencies),
     QUOTA_ROUTE,
   ];
 

@@ -1,9 +1,9 @@
-import { createEntitlementStore, type EntitlementStore } from './accounts/entitlementStore.ts';
 import { createProfileService, type ProfileService } from './accounts/profileService.ts';
 import { createUserStore, type UserStore } from './accounts/userStore.ts';
 import { createMagicLinkStore } from './auth/magicLinkStore.ts';
 import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
 import { createSignInService, type SignInService } from './auth/signInService.ts';
+import { createEntitlementStore, type EntitlementStore } from './billing/entitlementStore.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { createListingStore } from './market/listings/listingStore.ts';
 import { createReportAccessPolicy, type ReportAccessPolicy } from './reports/reportAccessPolicy.ts';

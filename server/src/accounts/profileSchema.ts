@@ -8,7 +8,8 @@ export const entitlementSchema = z
   .object({
     tier: paidTierSchema,
     expiresAt: z.iso.datetime().nullable().describe('Null when the entitlement never expires.'),
-    source: z.string().describe('What granted the entitlement: a store, or support.'),
+    source: z.enum(['appStore', 'googlePlay', 'support']),
+    willRenew: z.boolean().describe('False when access ends at `expiresAt`.'),
   })
   .meta({ id: 'Entitlement' });
 

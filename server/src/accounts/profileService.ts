@@ -1,5 +1,5 @@
+import type { EntitlementStore } from '../billing/entitlementStore.ts';
 import { locateZip } from '../geography/locateZip.ts';
-import type { EntitlementStore } from './entitlementStore.ts';
 import type { Profile } from './profileSchema.ts';
 import type { User } from './userStore.ts';
 

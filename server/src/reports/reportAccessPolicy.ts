@@ -1,4 +1,4 @@
-import type { EntitlementStore } from '../accounts/entitlementStore.ts';
+import type { EntitlementStore } from '../billing/entitlementStore.ts';
 import { ProblemError } from '../http/problems.ts';
 import type { SavedReportStore } from '../saved/savedReportStore.ts';
 import type { SearchStore } from '../searches/searchStore.ts';
