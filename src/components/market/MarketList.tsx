@@ -6,6 +6,8 @@ import type { Comparable, Vehicle } from '../../services/api/generated/schema';
 import { sortComparables, type SortOrderName } from '../../utils/market/sortComparables';
 import { Column } from '../Column';
 import { DetailSection } from '../report/DetailSection';
+import { AskingPriceTile, MileageTile } from '../report/ReportInputTiles';
+import { Row } from '../Row';
 import { ScreenList } from '../ScreenScroll';
 import { ComparableRow } from './ComparableRow';
 import { ComparablesHeading } from './ComparablesHeading';
@@ -40,6 +42,11 @@ export function MarketList({ vehicle, opensAtComparables }: MarketListProps): Re
       onRefresh={useRefreshReport(vin)}
       ListHeaderComponent={
         <Column>
+          {/* Outside the section, so that a mileage too high to value can be corrected. */}
+          <Row>
+            <MileageTile vin={vin} />
+            <AskingPriceTile vin={vin} />
+          </Row>
           <DetailSection vin={vin} sections={['market']} title="Market value">
             {data => <MarketOverview vehicle={vehicle} {...data} />}
           </DetailSection>

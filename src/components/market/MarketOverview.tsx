@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { Card } from '../Card';
 import { MethodRow } from '../MethodRow';
 import type { ModuleCardProps } from '../report/defineModule';
-import { AskingPriceTile, MileageTile } from '../report/ReportInputTiles';
-import { Row } from '../Row';
 import { SectionHeading } from '../SectionHeading';
 import { LocalValueCard } from './localValueModule';
 import { MarketSummaryCard } from './marketSummaryModule';
@@ -13,18 +11,13 @@ import { ValueStepsTable } from './ValueStepsTable';
 
 /** The Market screen's content above the comparables. */
 export function MarketOverview(props: ModuleCardProps<'market'>): ReactElement {
-  const { vehicle, market } = props;
   return (
     <>
       <Card>
         <LocalValueCard {...props} />
       </Card>
-      <Row>
-        <MileageTile vin={vehicle.vin} />
-        <AskingPriceTile vin={vehicle.vin} />
-      </Row>
       <PriceMileageCard {...props} />
-      {market.medianAsk !== null && (
+      {props.market.medianAsk !== null && (
         <Card>
           <MarketSummaryCard {...props} />
         </Card>

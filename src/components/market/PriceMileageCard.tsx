@@ -43,7 +43,7 @@ export function PriceMileageCard({ vehicle, market }: ModuleCardProps<'market'>)
           yHigh: high,
         }))}
         marker={{ x: market.mileage, y: price, label, color: markerColor }}
-        formatX={miles => `${formatThousandsTick(miles)} mi`}
+        formatX={formatThousandsTick}
         formatY={formatDollarTick}
       />
       <Text preset="small" color="foregroundMuted">

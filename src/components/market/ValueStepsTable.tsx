@@ -40,8 +40,8 @@ export function ValueStepsTable({ vehicle, market }: ModuleCardProps<'market'>):
   return (
     <ListCard>
       <StepRow
-        title={`Typical ${years} ${vehicle.displayModel}`}
-        detail={`${formatCount(basis.listingCount, 'US listing')}, at ${formatMiles(basis.mileage)}`}
+        title={`Typical ${vehicle.displayModel}`}
+        detail={`${formatCount(basis.listingCount, 'US listing')} (${years}), averaging ${formatMiles(basis.mileage)}`}
         amount={formatDollars(steps.base)}
       />
       <StepRow

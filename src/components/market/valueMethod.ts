@@ -3,7 +3,7 @@ import type { MethodParagraph } from '../MethodRow';
 export const VALUE_METHOD: MethodParagraph[] = [
   {
     heading: 'Dealer retail',
-    text: 'We start from what dealers across the US ask for this model in nearby model years, then adjust for year, trim and mileage. That is the national value. Listings around your ZIP code move it up or down, and the closest count most.',
+    text: 'We start from what dealers across the US ask for this model, then adjust for model year, trim and mileage. That is the national value. Listings around your ZIP code move it up or down, and the closest count most.',
   },
   {
     heading: 'Likely range',
@@ -15,7 +15,7 @@ export const VALUE_METHOD: MethodParagraph[] = [
   },
   {
     heading: 'Trade-in and private sale',
-    text: 'Trade-in is retail minus the usual gap between auction and retail prices. It is not an offer. We assume that a private sale lands between trade-in and retail.',
+    text: 'Trade-in is retail minus the usual gap between auction and retail prices. It is not an offer. We assume that a private sale lands halfway between trade-in and retail.',
   },
   {
     heading: "What we can't see",
