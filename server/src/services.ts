@@ -5,6 +5,7 @@ import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
 import { createSignInService, type SignInService } from './auth/signInService.ts';
 import { createEntitlementStore, type EntitlementStore } from './billing/entitlementStore.ts';
 import type { AppDependencies } from './dependencies.ts';
+import { createLayoutStore, type LayoutStore } from './layouts/layoutStore.ts';
 import { createListingStore } from './market/listings/listingStore.ts';
 import { createReportAccessPolicy, type ReportAccessPolicy } from './reports/reportAccessPolicy.ts';
 import {
@@ -20,6 +21,7 @@ import { createSearchStore, type SearchStore } from './searches/searchStore.ts';
 /** What route handlers receive. Each member is created once, with its prepared statements. */
 export interface Services {
   entitlements: EntitlementStore;
+  layouts: LayoutStore;
   profiles: ProfileService;
   reportAccess: ReportAccessPolicy;
   reportHeaders: ReportHeaderService;
@@ -36,6 +38,7 @@ export interface Services {
 export function createServices(dependencies: AppDependencies): Services {
   const stores = {
     entitlements: createEntitlementStore(dependencies),
+    layouts: createLayoutStore(dependencies),
     listings: createListingStore(dependencies.catalog),
     magicLinks: createMagicLinkStore(dependencies),
     reportInputs: createReportInputsStore(dependencies),

@@ -9,6 +9,7 @@ export const PROBLEM_TYPES = {
   quotaExceeded: { status: 402, title: 'All free searches are used.' },
   reportAccessDenied: { status: 402, title: 'This report requires a search or a subscription.' },
   notFound: { status: 404, title: 'The resource does not exist.' },
+  savedLimitReached: { status: 409, title: 'The limit of saved reports is reached.' },
   payloadTooLarge: { status: 413, title: 'The request body is too large.' },
   vinNotDecoded: { status: 422, title: 'The VIN does not decode to a year, make and model.' },
   zipNotAssigned: { status: 422, title: 'The ZIP code is not assigned.' },

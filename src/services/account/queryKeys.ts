@@ -7,6 +7,8 @@ import type { SectionName } from '../api/sectionTypes';
 export const queryKeys = {
   profile: ['profile'],
   recentSearches: ['recentSearches'],
+  savedReports: ['savedReports'],
+  layout: ['layout'],
   getReportKey: (vin: string) => ['report', vin],
   getHeaderKey: (vin: string) => ['report', vin, 'header'],
   getSectionKey: (vin: string, name: SectionName) => ['report', vin, name],
