@@ -59,6 +59,7 @@ export const STUB_HEADER: ReportHeader = {
     paint: null,
     epaConfigurationId: null,
     inServiceDate: null,
+    ownership: null,
     notes: null,
   },
   savedLabel: null,

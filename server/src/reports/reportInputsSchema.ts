@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ownershipInputsSchema } from '../ownership/ownershipInputsSchema.ts';
 
 export const mileageSchema = z.int().min(0).max(999_999);
 
@@ -21,6 +22,7 @@ export const reportInputsSchema = z
     paint: z.union([paintInputSchema, z.null()]),
     epaConfigurationId: z.int().min(1).max(9_999_999).nullable(),
     inServiceDate: z.iso.date().nullable(),
+    ownership: z.union([ownershipInputsSchema, z.null()]),
     notes: z.string().max(4000).nullable(),
   })
   .meta({ id: 'ReportInputs' });

@@ -6,6 +6,10 @@ import { safetyRatingsSection } from '../government/safetyRatings/safetyRatingsS
 import { listingsSection } from '../market/listings/listingsSection.ts';
 import { marketSection } from '../market/marketSection.ts';
 import { paintSection } from '../market/paint/paintSection.ts';
+import { costRatesSection } from '../ownership/costRatesSection.ts';
+import { insuranceSection } from '../ownership/insuranceSection.ts';
+import { maintenanceSection } from '../ownership/maintenanceSection.ts';
+import { warrantySection } from '../ownership/warrantySection.ts';
 import type { Section } from './defineSection.ts';
 
 /** Every report section. Each gets a route, an OpenAPI path and a name in `print-report`. */
@@ -18,4 +22,8 @@ export const SECTIONS: readonly Section[] = [
   marketSection,
   listingsSection,
   paintSection,
+  insuranceSection,
+  maintenanceSection,
+  warrantySection,
+  costRatesSection,
 ];

@@ -1,0 +1,61 @@
+import type { Vehicle } from '../decoder/vehicleSchema.ts';
+import { WARRANTY_TERMS_BY_MAKE } from './tables/warrantyTerms.ts';
+
+/** `other` is a motorcycle, trailer, bus or heavy truck, to which no passenger-vehicle table applies. */
+export type VehicleClass = 'car' | 'luxuryCar' | 'suv' | 'luxurySuv' | 'pickup' | 'van' | 'other';
+
+const LUXURY_MAKES = new Set([
+  'ACURA',
+  'ALFA ROMEO',
+  'ASTON MARTIN',
+  'AUDI',
+  'BENTLEY',
+  'BMW',
+  'CADILLAC',
+  'FERRARI',
+  'GENESIS',
+  'INFINITI',
+  'JAGUAR',
+  'LAMBORGHINI',
+  'LAND ROVER',
+  'LEXUS',
+  'LINCOLN',
+  'LOTUS',
+  'LUCID',
+  'MASERATI',
+  'MCLAREN',
+  'MERCEDES-BENZ',
+  'POLESTAR',
+  'PORSCHE',
+  'RIVIAN',
+  'ROLLS-ROYCE',
+  'TESLA',
+  'VOLVO',
+]);
+
+/** Returns the key of the tables by make. */
+export function getMakeKey(vehicle: Vehicle): string {
+  return vehicle.make.toUpperCase();
+}
+
+export function isLuxuryMake(vehicle: Vehicle): boolean {
+  return LUXURY_MAKES.has(getMakeKey(vehicle));
+}
+
+export function hasTractionBattery({ powertrain }: Vehicle): boolean {
+  return ['hybrid', 'plugInHybrid', 'electric', 'fuelCell'].includes(powertrain ?? '');
+}
+
+export function getAgeYears(vehicle: Vehicle, now: Date): number {
+  return Math.max(0, now.getUTCFullYear() - vehicle.year);
+}
+
+export function classifyVehicle(vehicle: Vehicle): VehicleClass {
+  const { bodyType } = vehicle;
+  const isPassengerMake = getMakeKey(vehicle) in WARRANTY_TERMS_BY_MAKE;
+  if (bodyType === 'motorcycle' || (bodyType === 'other' && !isPassengerMake)) return 'other';
+  if (bodyType === 'pickup') return 'pickup';
+  if (bodyType === 'van' || bodyType === 'minivan') return 'van';
+  if (bodyType === 'suv') return isLuxuryMake(vehicle) ? 'luxurySuv' : 'suv';
+  return isLuxuryMake(vehicle) ? 'luxuryCar' : 'car';
+}
