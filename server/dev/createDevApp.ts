@@ -7,15 +7,22 @@ import { handleError } from '../src/http/handleError.ts';
 import { createServices } from '../src/services.ts';
 import { defineTierRoute } from './billing/tierRoute.ts';
 import { defineFaultRoute, defineMailRoute, defineStatusRoute, QUOTA_ROUTE } from './devRoutes.ts';
+import { defineIdentityRoute } from './identity/defineIdentityRoute.ts';
+import type { LocalIssuer } from './identity/startLocalIssuer.ts';
 import type { Mailbox } from './mailbox.ts';
 import { createFaultRouter, type SectionFaults } from './sectionFaults.ts';
 
 /** Wraps the API with the `/dev` routes, fault injection and the browser preview's headers. */
-export function createDevApp(dependencies: AppDependencies, mailbox: Mailbox): Express {
+export function createDevApp(
+  dependencies: AppDependencies,
+  mailbox: Mailbox,
+  issuer: LocalIssuer,
+): Express {
   const services = createServices(dependencies);
   const faults: SectionFaults = new Map();
   const devRoutes = [
     defineMailRoute(mailbox),
+    defineIdentityRoute(issuer),
     defineStatusRoute(dependencies.catalog, mailbox),
     defineFaultRoute(faults),
     defineTierRoute(dependencies),

@@ -23,6 +23,7 @@ export function createDevDependencies({
   return {
     ...openReportDependencies(dataDirectory),
     fetchPhoto: addSamplePhotos(createPhotoFetcher()),
+    identity: {},
     logger: createLogger('warn'),
     mailer,
     operator: { name: 'Sample Operator', email: 'support@lotlight.test' },

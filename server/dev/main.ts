@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { createDevApp } from './createDevApp.ts';
 import { createDevDependencies } from './createDevDependencies.ts';
+import { startLocalIssuer } from './identity/startLocalIssuer.ts';
 import { startMailbox } from './mailbox.ts';
 import { SAMPLE_REFRESH_HOURS } from './samples/listings/seedListings.ts';
 import { seedCatalog } from './samples/seedCatalog.ts';
@@ -19,7 +20,9 @@ await seedCatalog(dataDirectory);
 setInterval(() => seedCatalog(dataDirectory), hoursToMilliseconds(SAMPLE_REFRESH_HOURS)).unref();
 const mailbox = await startMailbox();
 const dependencies = createDevDependencies({ dataDirectory, publicUrl, mailer: mailbox.mailer });
+const issuer = await startLocalIssuer(dependencies.clock);
+const app = createDevApp({ ...dependencies, identity: issuer.settings }, mailbox, issuer);
 
-await once(createDevApp(dependencies, mailbox).listen(port, host), 'listening');
+await once(app.listen(port, host), 'listening');
 console.log(`Lotlight API: ${publicUrl}`);
 console.log(`Latest sign-in email: ${publicUrl}/dev/mail`);

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { serveOpenAppPage } from './auth/serveOpenAppPage.ts';
+import { createAppLinksRouter } from './auth/createAppLinksRouter.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { createRequestLogger } from './http/createRequestLogger.ts';
 import { createRouter } from './http/createRouter.ts';
@@ -8,6 +8,7 @@ import { handleError } from './http/handleError.ts';
 import { ProblemError } from './http/problems.ts';
 import { createRateLimiter } from './http/rateLimits.ts';
 import { createPhotoHandler } from './market/photos/photoRoute.ts';
+import { createDeletionRouter } from './pages/createDeletionRouter.ts';
 import { createLegalRouter } from './pages/createLegalRouter.ts';
 import { ROUTES } from './routes.ts';
 import { createServices } from './services.ts';
@@ -36,7 +37,8 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(express.json({ limit: MAX_BODY_SIZE }));
 
   app.use(createRouter(ROUTES, services));
-  app.get('/auth/open', serveOpenAppPage);
+  app.use(createAppLinksRouter(dependencies.identity));
+  app.use('/delete-account', createDeletionRouter(dependencies, services));
   app.use(createLegalRouter(dependencies.operator));
 
   app.use((_request, _response, next) => next(new ProblemError('notFound')));

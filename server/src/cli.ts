@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { createImportListingsCommand, createRemoveFeedCommand } from './cli/feedCommands.ts';
 import { createImportCommand } from './cli/importCommand.ts';
 import { createPrintReportCommand } from './cli/printReportCommand.ts';
+import { createSupportCommands } from './cli/supportCommands.ts';
 import { createSyncCommand } from './cli/syncCommand.ts';
 import { ProblemError } from './http/problems.ts';
 import { ImportError } from './imports/ImportError.ts';
@@ -13,6 +14,7 @@ const program = new Command('lotlight')
   .addCommand(createRemoveFeedCommand())
   .addCommand(createSyncCommand())
   .addCommand(createPrintReportCommand());
+for (const command of createSupportCommands()) program.addCommand(command);
 
 try {
   await program.parseAsync();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
-const listSchema = z.string().transform(text => text.split(',').map(item => item.trim()));
+export const listSchema = z.string().transform(text => text.split(',').map(item => item.trim()));
 
 const configurationSchema = z
   .object({
@@ -42,9 +42,16 @@ const configurationSchema = z
 export type Configuration = z.infer<typeof configurationSchema>;
 
 /** Throws an error that names each missing or invalid setting. An empty value counts as unset. */
-export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+export function parseSettings<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: NodeJS.ProcessEnv,
+): Settings {
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configurationSchema.safeParse(settings);
+  const result = schema.safeParse(settings);
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   return result.data;
+}
+
+export function parseConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  return parseSettings(configurationSchema, environment);
 }

@@ -1,5 +1,6 @@
 import type { HelmetOptions } from 'helmet';
 import type { Logger } from 'pino';
+import type { IdentitySettings } from './auth/providers/identitySettings.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/openDatabase.ts';
 import type { Vehicle } from './decoder/vehicleSchema.ts';
@@ -23,6 +24,7 @@ export interface ReportDependencies extends StoreDependencies {
 /** Everything that an entry point passes to `createApp`. */
 export interface AppDependencies extends ReportDependencies {
   fetchPhoto: PhotoFetcher;
+  identity: IdentitySettings;
   logger: Logger;
   mailer: Mailer;
   operator: Operator;

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.ts';
+import { readIdentitySettings } from './auth/providers/identitySettings.ts';
 import { type Configuration, parseConfiguration } from './configuration.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimits.ts';
@@ -15,6 +16,7 @@ function createDependencies(configuration: Configuration): AppDependencies {
   return {
     ...openReportDependencies(configuration.DATA_DIRECTORY),
     fetchPhoto: createPhotoFetcher(),
+    identity: readIdentitySettings(process.env),
     logger: createLogger(configuration.LOG_LEVEL),
     mailer: createSmtpMailer({
       host: configuration.SMTP_HOST,

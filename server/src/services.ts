@@ -1,6 +1,15 @@
+import { type AccountDeleter, createAccountDeleter } from './accounts/createAccountDeleter.ts';
+import {
+  createDeletionLinkService,
+  type DeletionLinkService,
+} from './accounts/deletionLinkService.ts';
 import { createProfileService, type ProfileService } from './accounts/profileService.ts';
 import { createUserStore, type UserStore } from './accounts/userStore.ts';
 import { createMagicLinkStore } from './auth/magicLinkStore.ts';
+import {
+  createProviderSignInService,
+  type ProviderSignInService,
+} from './auth/providerSignInService.ts';
 import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
 import { createSignInService, type SignInService } from './auth/signInService.ts';
 import { createEntitlementStore, type EntitlementStore } from './billing/entitlementStore.ts';
@@ -20,9 +29,12 @@ import { createSearchStore, type SearchStore } from './searches/searchStore.ts';
 
 /** What route handlers receive. Each member is created once, with its prepared statements. */
 export interface Services {
+  deleteAccount: AccountDeleter;
+  deletionLinks: DeletionLinkService;
   entitlements: EntitlementStore;
   layouts: LayoutStore;
   profiles: ProfileService;
+  providerSignIn: ProviderSignInService;
   reportAccess: ReportAccessPolicy;
   reportHeaders: ReportHeaderService;
   reportInputs: ReportInputsStore;
@@ -50,14 +62,18 @@ export function createServices(dependencies: AppDependencies): Services {
   const profiles = createProfileService(stores.entitlements);
   const reportAccess = createReportAccessPolicy(stores);
   const reports = createReportService(dependencies);
+  const signIn = createSignInService({ ...dependencies, ...stores, profiles });
 
   return {
     ...stores,
+    deleteAccount: createAccountDeleter(dependencies),
+    deletionLinks: createDeletionLinkService(dependencies, stores.users),
     profiles,
+    providerSignIn: createProviderSignInService({ ...dependencies, ...stores, signIn }),
     reportAccess,
     reportHeaders: createReportHeaderService({ ...dependencies, ...stores, reports }),
     reports,
     searches: createSearchService({ ...dependencies, ...stores, reportAccess }),
-    signIn: createSignInService({ ...dependencies, ...stores, profiles }),
+    signIn,
   };
 }

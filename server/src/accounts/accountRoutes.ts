@@ -29,4 +29,14 @@ const updateProfile = defineRoute({
   },
 });
 
-export const ACCOUNT_ROUTES = [getProfile, updateProfile];
+const deleteAccount = defineRoute({
+  method: 'post',
+  path: '/account/delete',
+  operationId: 'deleteAccount',
+  summary: "Deletes the user's data and sessions. It does not cancel a store subscription.",
+  request: {},
+  response: z.void(),
+  handle: ({ user }, services) => services.deleteAccount(user.id),
+});
+
+export const ACCOUNT_ROUTES = [getProfile, updateProfile, deleteAccount];

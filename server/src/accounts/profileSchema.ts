@@ -16,7 +16,7 @@ export const entitlementSchema = z
 export const profileSchema = z
   .object({
     id: z.uuid(),
-    email: z.string().nullable().describe('Null when Apple did not share an address.'),
+    email: z.string().nullable().describe('Null when the provider gave no verified address.'),
     authProvider: authProviderSchema,
     zip: z.string().nullable(),
     location: z.object({ city: z.string(), state: z.string() }).nullable(),

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { definePublicRoute, defineRoute } from '../http/defineRoute.ts';
-import { emailSchema, magicLinkCredentialsSchema, sessionSchema } from './authSchemas.ts';
+import {
+  appleCredentialsSchema,
+  emailSchema,
+  googleCredentialsSchema,
+  magicLinkCredentialsSchema,
+  sessionSchema,
+} from './authSchemas.ts';
 
 const sendMagicLink = definePublicRoute({
   method: 'post',
@@ -24,6 +30,28 @@ const verifyMagicLink = definePublicRoute({
   handle: ({ body }, { signIn }) => signIn.verifyMagicLink(body),
 });
 
+const signInWithGoogle = definePublicRoute({
+  method: 'post',
+  path: '/auth/google',
+  operationId: 'signInWithGoogle',
+  summary: 'Exchanges a Google identity token for a session.',
+  request: { body: googleCredentialsSchema },
+  response: sessionSchema,
+  problems: ['identityRejected', 'providerDisabled', 'providerUnavailable'],
+  handle: ({ body }, { providerSignIn }) => providerSignIn.signInWithGoogle(body),
+});
+
+const signInWithApple = definePublicRoute({
+  method: 'post',
+  path: '/auth/apple',
+  operationId: 'signInWithApple',
+  summary: 'Exchanges an Apple identity token and authorization code for a session.',
+  request: { body: appleCredentialsSchema },
+  response: sessionSchema,
+  problems: ['identityRejected', 'providerDisabled', 'providerUnavailable'],
+  handle: ({ body }, { providerSignIn }) => providerSignIn.signInWithApple(body),
+});
+
 const signOut = defineRoute({
   method: 'post',
   path: '/auth/sign-out',
@@ -34,4 +62,10 @@ const signOut = defineRoute({
   handle: ({ sessionToken }, { sessions }) => sessions.revokeSession(sessionToken),
 });
 
-export const AUTH_ROUTES = [sendMagicLink, verifyMagicLink, signOut];
+export const AUTH_ROUTES = [
+  sendMagicLink,
+  verifyMagicLink,
+  signInWithGoogle,
+  signInWithApple,
+  signOut,
+];

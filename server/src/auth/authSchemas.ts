@@ -20,9 +20,29 @@ export const magicLinkCredentialsSchema = z
   ])
   .meta({ id: 'MagicLinkCredentials' });
 
+const identityTokenSchema = z.string().min(1).max(8192);
+const nonceSchema = z.string().min(1).max(256);
+
+export const googleCredentialsSchema = z
+  .object({
+    identityToken: identityTokenSchema,
+    nonce: nonceSchema.optional().describe('Required exactly when the token has a nonce claim.'),
+  })
+  .meta({ id: 'GoogleCredentials' });
+
+export const appleCredentialsSchema = z
+  .object({
+    identityToken: identityTokenSchema,
+    authorizationCode: z.string().min(1).max(1024),
+    nonce: nonceSchema.describe("The value whose SHA-256 digest is the token's nonce claim."),
+  })
+  .meta({ id: 'AppleCredentials' });
+
 export const sessionSchema = z
   .object({ sessionToken: z.string(), profile: profileSchema })
   .meta({ id: 'Session' });
 
 export type MagicLinkCredentials = z.infer<typeof magicLinkCredentialsSchema>;
+export type GoogleCredentials = z.infer<typeof googleCredentialsSchema>;
+export type AppleCredentials = z.infer<typeof appleCredentialsSchema>;
 export type Session = z.infer<typeof sessionSchema>;

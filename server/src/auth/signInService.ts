@@ -1,3 +1,4 @@
+import type { AuthProvider } from '../accounts/profileSchema.ts';
 import type { ProfileService } from '../accounts/profileService.ts';
 import type { Identity, User, UserStore } from '../accounts/userStore.ts';
 import type { AppDependencies } from '../dependencies.ts';
@@ -11,7 +12,8 @@ export interface SignInService {
   sendMagicLink(email: string): Promise<void>;
   /** Signs in the owner of the proven address, creating the account on first use. */
   verifyMagicLink(credentials: MagicLinkCredentials): Session;
-  startSession(user: User): Session;
+  /** Also records `authProvider` as the user's latest sign-in method. */
+  startSession(user: User, authProvider: AuthProvider): Session;
 }
 
 interface SignInDependencies extends Pick<AppDependencies, 'mailer' | 'publicUrl' | 'rateLimits'> {
@@ -24,8 +26,12 @@ interface SignInDependencies extends Pick<AppDependencies, 'mailer' | 'publicUrl
 export function createSignInService(dependencies: SignInDependencies): SignInService {
   const { mailer, publicUrl, rateLimits, magicLinks, profiles, sessions, users } = dependencies;
 
-  function startSession(user: User): Session {
-    return { sessionToken: sessions.createSession(user.id), profile: profiles.getProfile(user) };
+  function startSession(user: User, authProvider: AuthProvider): Session {
+    users.updateUser(user.id, { authProvider });
+    return {
+      sessionToken: sessions.createSession(user.id),
+      profile: profiles.getProfile({ ...user, authProvider }),
+    };
   }
 
   return {
@@ -53,7 +59,8 @@ export function createSignInService(dependencies: SignInDependencies): SignInSer
           ? magicLinks.consumeToken(credentials.token)
           : magicLinks.consumeCode(credentials.email, credentials.code);
       const identity: Identity = { provider: 'email', subject: email };
-      return startSession(users.findUserByIdentity(identity) ?? users.createUser(identity, email));
+      const user = users.findUserByIdentity(identity) ?? users.createUser(identity, email);
+      return startSession(user, 'email');
     },
 
     startSession,

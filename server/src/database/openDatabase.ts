@@ -35,6 +35,8 @@ export function openDatabase(dataDirectory: string, name: DatabaseName): Databas
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const connection = new Sqlite(join(dataDirectory, `${name}.sqlite`));
   connection.pragma('foreign_keys = ON');
+  // Overwrites deleted rows, which SQLite otherwise leaves readable in the file.
+  if (name === 'app') connection.pragma('secure_delete = ON');
 
   const database = drizzle(connection);
   initializeDatabase(database, name);

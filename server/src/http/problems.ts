@@ -5,6 +5,7 @@ export const PROBLEM_TYPES = {
   invalidRequest: { status: 400, title: 'The request is not valid.' },
   linkExpired: { status: 400, title: 'The sign-in link or code has expired or was already used.' },
   codeIncorrect: { status: 400, title: 'The sign-in code is incorrect.' },
+  identityRejected: { status: 400, title: 'The identity token is not valid.' },
   unauthenticated: { status: 401, title: 'A valid session token is required.' },
   quotaExceeded: { status: 402, title: 'All free searches are used.' },
   reportAccessDenied: { status: 402, title: 'This report requires a search or a subscription.' },
@@ -19,6 +20,8 @@ export const PROBLEM_TYPES = {
   photoUnavailable: { status: 502, title: 'The photo could not be loaded from its host.' },
   catalogUnavailable: { status: 503, title: 'The VIN data has not been imported.' },
   mailUnavailable: { status: 503, title: 'The email could not be sent.' },
+  providerDisabled: { status: 503, title: 'The identity provider is not configured.' },
+  providerUnavailable: { status: 503, title: 'The identity provider could not be reached.' },
   sectionFailed: { status: 503, title: 'The report section could not be read.' },
 } as const satisfies Record<string, { status: number; title: string }>;
 

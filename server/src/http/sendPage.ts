@@ -48,6 +48,23 @@ const STYLESHEET = html`<style>
   a {
     color: ${COLORS.accent};
   }
+  strong,
+  label {
+    color: ${COLORS.foreground};
+  }
+  ul {
+    padding-left: 20px;
+  }
+  input {
+    width: 100%;
+    margin-top: 6px;
+    padding: 14px;
+    border: 1px solid ${COLORS.foregroundMuted};
+    border-radius: 16px;
+    background: ${COLORS.cardRaised};
+    color: ${COLORS.foreground};
+    font: inherit;
+  }
   .button {
     display: block;
     width: 100%;

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 
 export interface EmailContent {
@@ -19,10 +20,20 @@ export interface SmtpSettings {
   auth?: { user: string; pass: string };
 }
 
-/** Applies to each SMTP step, so that a stalled server fails within the app's 15 s timeout. */
+/** Covers the whole exchange, so that a slow server fails within the app's 15 s timeout. */
+const SEND_TIMEOUT_MS = 10_000;
+/** Applies to each SMTP step, and closes a stalled connection. */
 const STEP_TIMEOUT_MS = 6000;
 
-export function createSmtpMailer({ from, ...connection }: SmtpSettings): Mailer {
+async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The SMTP server did not accept the email within ${timeoutMs} ms`);
+}
+
+export function createSmtpMailer(
+  { from, ...connection }: SmtpSettings,
+  timeoutMs = SEND_TIMEOUT_MS,
+): Mailer {
   const transport = createTransport({
     ...connection,
     dnsTimeout: STEP_TIMEOUT_MS,
@@ -33,7 +44,10 @@ export function createSmtpMailer({ from, ...connection }: SmtpSettings): Mailer 
 
   return {
     async sendEmail({ to, ...content }) {
-      await transport.sendMail({ ...content, from, to: { name: '', address: to } });
+      await Promise.race([
+        transport.sendMail({ ...content, from, to: { name: '', address: to } }),
+        rejectAfterTimeout(timeoutMs),
+      ]);
     },
   };
 }

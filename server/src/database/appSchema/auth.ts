@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ownerColumns, users } from './accounts.ts';
 
 export const sessions = sqliteTable(
@@ -31,4 +31,26 @@ export const magicLinks = sqliteTable(
     index('magic_links_user').on(table.userId),
     index('magic_links_created_at').on(table.createdAt),
   ],
+);
+
+/** Kept only to be revoked when the account is deleted, as Apple requires. */
+export const appleTokens = sqliteTable(
+  'apple_tokens',
+  {
+    ...ownerColumns,
+    subject: text('subject').notNull(),
+    clientId: text('client_id').notNull(),
+    refreshToken: text('refresh_token').notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.subject, table.clientId] })],
+);
+
+export const deletionLinks = sqliteTable(
+  'deletion_links',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    ...ownerColumns,
+    expiresAt: text('expires_at').notNull(),
+  },
+  table => [index('deletion_links_user').on(table.userId)],
 );

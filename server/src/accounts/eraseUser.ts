@@ -1,0 +1,36 @@
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { identities, users } from '../database/appSchema/accounts.ts';
+import { magicLinks } from '../database/appSchema/auth.ts';
+import type { Database } from '../database/openDatabase.ts';
+
+const CHECKPOINT_RETRY_DELAY_MS = 60_000;
+
+/** The WAL holds earlier versions of the pages that `secure_delete` has overwritten. */
+function truncateWriteAheadLog(database: Database): void {
+  if (!database.$client.open) return;
+  const isBusy = database.$client.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+  // A reader in another process, such as a backup, blocks the truncation.
+  if (isBusy) setTimeout(() => truncateWriteAheadLog(database), CHECKPOINT_RETRY_DELAY_MS).unref();
+}
+
+/** Deletes the user's row, which cascades to every table with `ownerColumns`. */
+export function eraseUser(appDatabase: Database, userId: string): void {
+  const displayedEmail = appDatabase
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+  const provenEmails = appDatabase
+    .select({ email: identities.subject })
+    .from(identities)
+    .where(and(eq(identities.userId, userId), eq(identities.provider, 'email')));
+
+  appDatabase.transaction(transaction => {
+    // A link requested before the account existed has no `userId` to cascade from.
+    transaction
+      .delete(magicLinks)
+      .where(or(inArray(magicLinks.email, displayedEmail), inArray(magicLinks.email, provenEmails)))
+      .run();
+    transaction.delete(users).where(eq(users.id, userId)).run();
+  });
+  truncateWriteAheadLog(appDatabase);
+}
