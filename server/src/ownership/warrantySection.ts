@@ -1,3 +1,5 @@
+import { and, eq, gte, min, sql } from 'drizzle-orm';
+import { listings } from '../database/catalogSchema/listings.ts';
 import { defineSection } from '../reports/defineSection.ts';
 import { findWarrantyCoverages } from './findWarrantyCoverages.ts';
 import { WARRANTY_AS_OF } from './tables/warrantyTerms.ts';
@@ -6,12 +8,30 @@ import { warrantySchema } from './warrantySchema.ts';
 export const warrantySection = defineSection({
   name: 'warranty',
   dataSchema: warrantySchema,
-  createReader() {
-    return ({ vehicle }) => ({
-      status: 'available',
-      source: 'Compiled factory warranty terms',
-      asOf: WARRANTY_AS_OF,
-      data: { coverages: findWarrantyCoverages(vehicle), inServiceDate: null },
-    });
+  createReader({ catalog }) {
+    // When feeds disagree, the earliest date is the one that cannot overstate the coverage.
+    const selectInServiceDate = catalog
+      .select({ date: min(listings.inServiceDate) })
+      .from(listings)
+      .where(
+        and(
+          eq(listings.vin, sql.placeholder('vin')),
+          gte(listings.inServiceDate, sql.placeholder('minDate')),
+        ),
+      )
+      .prepare();
+
+    return ({ vehicle }) => {
+      const row = selectInServiceDate.get({
+        vin: vehicle.vin,
+        minDate: `${vehicle.year - 1}-01-01`,
+      });
+      return {
+        status: 'available',
+        source: 'Compiled factory warranty terms',
+        asOf: WARRANTY_AS_OF,
+        data: { coverages: findWarrantyCoverages(vehicle), inServiceDate: row?.date ?? null },
+      };
+    };
   },
 });

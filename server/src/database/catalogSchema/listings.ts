@@ -57,6 +57,8 @@ export const listings = sqliteTable(
 
     /** The dealer's own date, as YYYY-MM-DD. */
     inStockDate: text('in_stock_date'),
+    /** The start of the factory warranty, as YYYY-MM-DD. */
+    inServiceDate: text('in_service_date'),
     firstSeenAt: text('first_seen_at').notNull(),
     /** When the current `price` and `mileage` were first seen. */
     changedAt: text('changed_at').notNull(),

@@ -41,13 +41,14 @@ export function createSnapshotWriter(catalog: Database, feed: Feed): SnapshotWri
       last_seen_at AS lastSeenAt, removed_at AS removedAt
     FROM listings INDEXED BY listings_vin WHERE vin = ? AND feed_id = ? ORDER BY id DESC LIMIT 1`);
   const insertListing = connection.prepare(`
-    INSERT INTO listings (feed_id, vin, ${DECODED_COLUMNS}, in_stock_date,
+    INSERT INTO listings (feed_id, vin, ${DECODED_COLUMNS}, in_stock_date, in_service_date,
       first_seen_at, changed_at, ${FEED_COLUMNS})
-    VALUES (@feedId, @vin, ${DECODED_VALUES}, @inStockDate,
+    VALUES (@feedId, @vin, ${DECODED_VALUES}, @inStockDate, @inServiceDate,
       @seenAt, @seenAt, ${FEED_VALUES})`);
   const updateListing = connection.prepare(`
     UPDATE listings SET (${FEED_COLUMNS}) = (${FEED_VALUES}), changed_at = @changedAt,
-      in_stock_date = coalesce(@inStockDate, in_stock_date), removed_at = NULL
+      in_stock_date = coalesce(@inStockDate, in_stock_date),
+      in_service_date = coalesce(@inServiceDate, in_service_date), removed_at = NULL
     WHERE id = @id`);
   const insertRevision = connection.prepare<PreviousListing>(`
     INSERT INTO listing_revisions (listing_id, seen_at, price, mileage)

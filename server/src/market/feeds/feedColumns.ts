@@ -21,6 +21,7 @@ const HEADER_NAMES = {
   historyReportUrl: 'vehiclehistoryreportlink historyreporturl carfaxurl carfaxlink autocheckurl',
   inStockDate:
     'dateinstock inventorydate datefirstonlot inventorysince onlotsince datelisted purchasedate',
+  inServiceDate: 'inservicedate originalinservicedate dateinservice warrantystartdate',
   dealerName: 'dealername dealershipname dealer dealership',
   address: 'dealershipaddress dealeraddress address',
   city: 'dealercity city addresscity',

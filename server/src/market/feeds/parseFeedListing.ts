@@ -17,6 +17,7 @@ export interface FeedListing extends DecodedColumns, ListingLocation, ListedPain
   url: string | null;
   historyReportUrl: string | null;
   inStockDate: string | null;
+  inServiceDate: string | null;
   photoUrls: string[];
 }
 
@@ -106,6 +107,7 @@ export function parseFeedListing(row: FeedRow, context: FeedContext): FeedListin
     url: parseWebUrl(row.getValue('url')),
     historyReportUrl: parseWebUrl(row.getValue('historyReportUrl')),
     inStockDate: context.parseDate(row.getValue('inStockDate')),
+    inServiceDate: context.parseDate(row.getValue('inServiceDate')),
     photoUrls: parsePhotoUrls(row.getValues('photoUrls')),
     ...getDecodedColumns(vehicle),
     ...context.locateListing(row),

@@ -40,9 +40,10 @@ export const STATE_TAX_RULES: Record<StateCode, StateTaxRule> = {
     ratePct: 7,
     note: 'Georgia charges its title tax on fair market value, which can differ from the price.',
   },
+  // HRS 237-3(b) deducts the trade-in allowance.
   HI: {
     ratePct: 4,
-    note: 'Sources disagree on whether a trade-in lowers Hawaii’s excise tax. Ask the dealer.',
+    note: 'With the county surcharge, dealers in Hawaii often charge about 4.7%.',
   },
   ID: { ratePct: 6 },
   IL: { ratePct: 6.25 },

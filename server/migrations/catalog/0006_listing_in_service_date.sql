@@ -1,0 +1,1 @@
+ALTER TABLE `listings` ADD `in_service_date` text;
