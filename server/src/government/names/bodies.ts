@@ -24,7 +24,7 @@ const BODY_RULES: TextRules<Body> = [
   [/\b(WAGON|AVANT|SPORT ?BRAKE|SPORTCOMBI|PASSENGER|1[25] PASS)\b/, 'wagon'],
   [/\bVAN\b/, 'cargoVan'],
   [/\b(HATCHBACK|HATCH|LIFTBACK|[35] (DR|DOOR))\b/, 'hatchback'],
-  [/\b(SEDAN|GRAN COUPE|4 (DR|DOOR))\b/, 'fourDoor'],
+  [/\b(SEDAN|GRAN COUPE|UNLIMITED|4 (DR|DOOR))\b/, 'fourDoor'],
   [/\b(COUPE|2 (DR|DOOR))\b/, 'twoDoor'],
 ];
 
@@ -65,5 +65,9 @@ export function narrowByBody<Row>(
 ): Row[] {
   const bodies = listBodies(vehicle).filter(body => body !== null);
   if (bodies.length === 0) return rows;
+  if (vehicle.bodyType === 'sedan' || vehicle.bodyType === 'coupe') {
+    // These are what a name without a body usually means: "911 GT2" beside "911 Carrera Coupe".
+    return preferItems(rows, row => [...bodies, null].includes(getBody(row)));
+  }
   return preferItems(rows, ...[...bodies, null].map(body => (row: Row) => getBody(row) === body));
 }

@@ -53,6 +53,12 @@ export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): Vehicl
   const name = parseName(correctModel(vehicle));
   const isTrimList = /[,/]/.test(vehicle.trim ?? vehicle.series ?? '');
   const definiteTrim = `${name.qualifier} ${isTrimList ? '' : trim || series}`;
+  // A series is often a chassis code, whose numbers are not engine badges.
+  const badgeLists = [
+    [series, trim].flatMap(parsePayloadClasses),
+    name.badges,
+    parseBadges(makeGroup, trim),
+  ];
   const prefixes = listPrefixes(name.model).map(parseName);
   // A prefix that is no model of its own, such as "458" of "458 Italia", is a short form.
   const shortKeys = prefixes
@@ -68,11 +74,7 @@ export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): Vehicl
       ...name.modelKeys.flatMap(key => listParentKeys(makeGroup, key, vehicle.year)),
     ],
     relatedKeys: RELATED_KEYS_BY_MAKE[makeGroup] ?? prefixes.flatMap(prefix => prefix.modelKeys),
-    // A series is often a chassis code, whose numbers are not engine badges.
-    badges:
-      name.badges.length > 0
-        ? name.badges
-        : [...parseBadges(makeGroup, trim), ...parsePayloadClasses(series)],
+    badges: badgeLists.find(badges => badges.length > 0) ?? [],
     powertrains: [parsePowertrain(definiteTrim), vehicle.powertrain].filter(
       powertrain => powertrain !== null,
     ),

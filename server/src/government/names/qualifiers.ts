@@ -25,7 +25,8 @@ export function parsePayloadClasses(qualifier: string): string[] {
   const text = qualifier
     .replace('1 / 2 TON', '1500')
     .replace('3 / 4 TON', '2500')
-    .replace(/\b1 TON/, '3500');
+    .replace(/\b1 TON/, '3500')
+    .replace(/^HD$/, '2500 3500');
   return text.match(PAYLOAD_CLASS) ?? [];
 }
 

@@ -16,7 +16,7 @@ const BODY_ABBREVIATIONS: [pattern: RegExp, replacement: string][] = [
   [/suv/, 'SUV'],
 ];
 
-const SHORT_WORD = /\b(ALL|IN|LOW|MED|NEW|NO|RAM)\b/g;
+const SHORT_WORD = /\b(ALL|FE|IN|LOW|MED|NEW|NO|RAM)\b/g;
 
 const RELEASE_LABELS: Partial<Record<string, string>> = { 2: 'later release', 3: 'latest release' };
 
@@ -31,7 +31,7 @@ export function expandBodyStyle(bodyStyle: string): string {
 export function formatVariantLabel(row: RatingRow): string {
   const details = [
     expandBodyStyle(row.BODY_STYLE),
-    row.DRIVE_TRAIN.trim().toUpperCase(),
+    row.DRIVE_TRAIN.trim().toUpperCase().replace('4X', '4x'),
     RELEASE_LABELS[row.PRODUCTION_RELEASE] ?? '',
   ];
   return details.reduce(
