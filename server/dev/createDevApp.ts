@@ -5,6 +5,7 @@ import type { AppDependencies } from '../src/dependencies.ts';
 import { createRouter } from '../src/http/createRouter.ts';
 import { handleError } from '../src/http/handleError.ts';
 import { createServices } from '../src/services.ts';
+import { defineReceiptRoute, type LocalStores } from './billing/localStores.ts';
 import { defineTierRoute } from './billing/tierRoute.ts';
 import { defineFaultRoute, defineMailRoute, defineStatusRoute, QUOTA_ROUTE } from './devRoutes.ts';
 import { defineIdentityRoute } from './identity/defineIdentityRoute.ts';
@@ -16,6 +17,7 @@ import { createFaultRouter, type SectionFaults } from './sectionFaults.ts';
 export function createDevApp(
   dependencies: AppDependencies,
   mailbox: Mailbox,
+  localStores: LocalStores,
   issuer: LocalIssuer,
 ): Express {
   const services = createServices(dependencies);
@@ -25,6 +27,7 @@ export function createDevApp(
     defineIdentityRoute(issuer),
     defineStatusRoute(dependencies.catalog, mailbox),
     defineFaultRoute(faults),
+    defineReceiptRoute(localStores),
     defineTierRoute(dependencies),
     QUOTA_ROUTE,
   ];
@@ -39,6 +42,7 @@ export function createDevApp(
   app.use(
     createApp({
       ...dependencies,
+      storeClients: localStores.storeClients,
       helmetOptions: { crossOriginResourcePolicy: { policy: 'cross-origin' } },
     }),
   );

@@ -34,6 +34,7 @@ export function createDevDependencies({
       photoRequestsPerMinute: HIGH_RATE_LIMIT,
       emailsPerAddress: HIGH_RATE_LIMIT,
     },
+    storeClients: {},
     trustedProxies: [],
   };
 }

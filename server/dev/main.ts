@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { startLocalStores } from './billing/localStores.ts';
 import { createDevApp } from './createDevApp.ts';
 import { createDevDependencies } from './createDevDependencies.ts';
 import { startLocalIssuer } from './identity/startLocalIssuer.ts';

@@ -24,6 +24,10 @@ const configurationSchema = z
     MAIL_FROM: z.string().includes('@'),
     OPERATOR_NAME: z.string(),
     OPERATOR_EMAIL: z.email(),
+    APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+    APP_STORE_ROOT_CERTIFICATE_PATHS: listSchema.optional(),
+    GOOGLE_PLAY_KEY_PATH: z.string().optional(),
+    GOOGLE_PLAY_PUSH_ACCOUNT: z.email().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(
@@ -37,6 +41,16 @@ const configurationSchema = z
   .refine(
     settings => Boolean(settings.SMTP_USERNAME) === Boolean(settings.SMTP_PASSWORD),
     'SMTP_USERNAME and SMTP_PASSWORD must be set together',
+  )
+  .refine(
+    settings =>
+      Boolean(settings.APP_STORE_APP_ID) === Boolean(settings.APP_STORE_ROOT_CERTIFICATE_PATHS),
+    'APP_STORE_APP_ID and APP_STORE_ROOT_CERTIFICATE_PATHS must be set together',
+  )
+  .refine(
+    settings =>
+      Boolean(settings.GOOGLE_PLAY_KEY_PATH) === Boolean(settings.GOOGLE_PLAY_PUSH_ACCOUNT),
+    'GOOGLE_PLAY_KEY_PATH and GOOGLE_PLAY_PUSH_ACCOUNT must be set together',
   );
 
 export type Configuration = z.infer<typeof configurationSchema>;

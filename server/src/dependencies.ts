@@ -1,6 +1,7 @@
 import type { HelmetOptions } from 'helmet';
 import type { Logger } from 'pino';
 import type { IdentitySettings } from './auth/providers/identitySettings.ts';
+import type { StoreClients } from './billing/storeClient.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/openDatabase.ts';
 import type { Vehicle } from './decoder/vehicleSchema.ts';
@@ -31,6 +32,8 @@ export interface AppDependencies extends ReportDependencies {
   /** The origin of emailed links, without a trailing slash. */
   publicUrl: string;
   rateLimits: RateLimits;
+  storeClients: StoreClients;
+  storeTimeoutMs?: number;
   /** The addresses or subnets whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   helmetOptions?: HelmetOptions;

@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.ts';
 import { readIdentitySettings } from './auth/providers/identitySettings.ts';
+import { createStoreClients } from './billing/createStoreClients.ts';
 import { type Configuration, parseConfiguration } from './configuration.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { DEFAULT_RATE_LIMITS } from './http/rateLimits.ts';
@@ -28,6 +29,7 @@ function createDependencies(configuration: Configuration): AppDependencies {
     operator: { name: configuration.OPERATOR_NAME, email: configuration.OPERATOR_EMAIL },
     publicUrl: configuration.PUBLIC_URL,
     rateLimits: DEFAULT_RATE_LIMITS,
+    storeClients: createStoreClients(configuration),
     trustedProxies: configuration.TRUSTED_PROXIES,
   };
 }

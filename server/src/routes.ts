@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './accounts/accountRoutes.ts';
 import { AUTH_ROUTES } from './auth/authRoutes.ts';
+import { BILLING_ROUTES } from './billing/billingRoutes.ts';
 import type { Route } from './http/defineRoute.ts';
 import { HEALTH_ROUTES } from './http/healthRoutes.ts';
 import { LAYOUT_ROUTES } from './layouts/layoutRoutes.ts';
@@ -17,5 +18,6 @@ export const ROUTES: readonly Route[] = [
   ...LAYOUT_ROUTES,
   ...ACCOUNT_ROUTES,
   ...AUTH_ROUTES,
+  ...BILLING_ROUTES,
   ...HEALTH_ROUTES,
 ];

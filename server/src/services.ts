@@ -12,6 +12,7 @@ import {
 } from './auth/providerSignInService.ts';
 import { createSessionStore, type SessionStore } from './auth/sessionStore.ts';
 import { createSignInService, type SignInService } from './auth/signInService.ts';
+import { type BillingService, createBillingService } from './billing/billingService.ts';
 import { createEntitlementStore, type EntitlementStore } from './billing/entitlementStore.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { createLayoutStore, type LayoutStore } from './layouts/layoutStore.ts';
@@ -31,6 +32,7 @@ import { createSearchStore, type SearchStore } from './searches/searchStore.ts';
 export interface Services {
   deleteAccount: AccountDeleter;
   deletionLinks: DeletionLinkService;
+  billing: BillingService;
   entitlements: EntitlementStore;
   layouts: LayoutStore;
   profiles: ProfileService;
@@ -66,6 +68,7 @@ export function createServices(dependencies: AppDependencies): Services {
 
   return {
     ...stores,
+    billing: createBillingService(dependencies),
     deleteAccount: createAccountDeleter(dependencies),
     deletionLinks: createDeletionLinkService(dependencies, stores.users),
     profiles,

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addMonths } from 'date-fns/addMonths';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { type PaidTier, profileSchema } from '../../src/accounts/profileSchema.ts';
+import { profileSchema } from '../../src/accounts/profileSchema.ts';
 import { entitlements } from '../../src/database/appSchema/entitlements.ts';
 import type { StoreDependencies } from '../../src/dependencies.ts';
 import { definePublicRoute, type Route } from '../../src/http/defineRoute.ts';
-
-export const PERIOD_MONTHS: Record<PaidTier, number> = { tier1: 1, tier2: 12 };
+import { calculatePeriodEnd } from './sandboxPurchase.ts';
 
 export function defineTierRoute({ appDatabase, clock }: StoreDependencies): Route {
   return definePublicRoute({
@@ -21,7 +19,7 @@ export function defineTierRoute({ appDatabase, clock }: StoreDependencies): Rout
       appDatabase.delete(entitlements).where(eq(entitlements.userId, userId)).run();
       if (tier === 'free') return;
 
-      const expiresAt = addMonths(clock(), PERIOD_MONTHS[tier]).toISOString();
+      const expiresAt = calculatePeriodEnd(tier, clock());
       appDatabase
         .insert(entitlements)
         .values({ id: randomUUID(), userId, tier, expiresAt, source: 'appStore', willRenew: true })

@@ -11,18 +11,23 @@ export const PROBLEM_TYPES = {
   reportAccessDenied: { status: 402, title: 'This report requires a search or a subscription.' },
   notFound: { status: 404, title: 'The resource does not exist.' },
   savedLimitReached: { status: 409, title: 'The limit of saved reports is reached.' },
+  subscriptionInUse: { status: 409, title: 'The subscription belongs to another account.' },
   payloadTooLarge: { status: 413, title: 'The request body is too large.' },
   vinNotDecoded: { status: 422, title: 'The VIN does not decode to a year, make and model.' },
   zipNotAssigned: { status: 422, title: 'The ZIP code is not assigned.' },
+  receiptInvalid: { status: 422, title: 'The store did not issue this data for this app.' },
+  subscriptionInactive: { status: 422, title: 'The subscription is expired, refunded or unpaid.' },
   tooManyAttempts: { status: 429, title: 'Too many incorrect sign-in codes were entered.' },
   rateLimited: { status: 429, title: 'Too many requests were sent.' },
   internalError: { status: 500, title: 'The server failed to handle the request.' },
+  storeNotConfigured: { status: 501, title: 'The server is not configured for this store.' },
   photoUnavailable: { status: 502, title: 'The photo could not be loaded from its host.' },
   catalogUnavailable: { status: 503, title: 'The VIN data has not been imported.' },
   mailUnavailable: { status: 503, title: 'The email could not be sent.' },
   providerDisabled: { status: 503, title: 'The identity provider is not configured.' },
   providerUnavailable: { status: 503, title: 'The identity provider could not be reached.' },
   sectionFailed: { status: 503, title: 'The report section could not be read.' },
+  storeUnavailable: { status: 503, title: 'The store failed or did not answer in time.' },
 } as const satisfies Record<string, { status: number; title: string }>;
 
 export type ProblemCode = keyof typeof PROBLEM_TYPES;

@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { JWT } from 'google-auth-library';
+import { createRemoteJWKSet } from 'jose';
+import { getSystemTime } from '../clock.ts';
+import type { Configuration } from '../configuration.ts';
+import { createAppStoreClient } from './appStoreClient.ts';
+import { createGooglePlayClient } from './googlePlayClient.ts';
+import type { StoreClient, StoreClients } from './storeClient.ts';
+
+const PLAY_API_URL = 'https://androidpublisher.googleapis.com';
+const PLAY_API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
+const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+
+function configureAppStore({
+  APP_STORE_APP_ID: appAppleId,
+  APP_STORE_ROOT_CERTIFICATE_PATHS: certificatePaths,
+}: Configuration): StoreClient | undefined {
+  if (!appAppleId || !certificatePaths) return undefined;
+  const rootCertificates = certificatePaths.map(path => readFileSync(path));
+  return createAppStoreClient({ appAppleId, rootCertificates, enableOnlineChecks: true });
+}
+
+function configureGooglePlay({
+  GOOGLE_PLAY_KEY_PATH: keyPath,
+  GOOGLE_PLAY_PUSH_ACCOUNT: serviceAccountEmail,
+  PUBLIC_URL: publicUrl,
+}: Configuration): StoreClient | undefined {
+  if (!keyPath || !serviceAccountEmail) return undefined;
+  // Unlike GoogleAuth, JWT uses only the given key and never looks for default credentials.
+  const serviceAccount = new JWT({ scopes: PLAY_API_SCOPE });
+  serviceAccount.fromJSON(JSON.parse(readFileSync(keyPath, 'utf8')));
+
+  async function getAccessToken(): Promise<string> {
+    const { token } = await serviceAccount.getAccessToken();
+    if (!token) throw new Error('Google issued no access token for GOOGLE_PLAY_KEY_PATH');
+    return token;
+  }
+
+  const push = {
+    audience: `${publicUrl}/notifications/google-play`,
+    serviceAccountEmail,
+    getSigningKey: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
+  };
+  return createGooglePlayClient({ apiUrl: PLAY_API_URL, getAccessToken, push }, getSystemTime);
+}
+
+/** Reads the key and certificate files at once, so that a wrong path stops start-up. */
+export function createStoreClients(configuration: Configuration): StoreClients {
+  return {
+    appStore: configureAppStore(configuration),
+    googlePlay: configureGooglePlay(configuration),
+  };
+}
