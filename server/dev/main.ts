@@ -22,7 +22,13 @@ setInterval(() => seedCatalog(dataDirectory), hoursToMilliseconds(SAMPLE_REFRESH
 const mailbox = await startMailbox();
 const dependencies = createDevDependencies({ dataDirectory, publicUrl, mailer: mailbox.mailer });
 const issuer = await startLocalIssuer(dependencies.clock);
-const app = createDevApp({ ...dependencies, identity: issuer.settings }, mailbox, issuer);
+const localStores = await startLocalStores(dependencies.clock);
+const app = createDevApp(
+  { ...dependencies, identity: issuer.settings },
+  mailbox,
+  localStores,
+  issuer,
+);
 
 await once(app.listen(port, host), 'listening');
 console.log(`Lotlight API: ${publicUrl}`);
