@@ -6,6 +6,7 @@ import type {
   ResponseBody,
 } from '../../src/services/api/requestTypes';
 import { STUB_HEADER, STUB_PROFILE } from './fixtures';
+import { createSavedRoutes } from './savedRoutes';
 
 /** Handlers by method and path, such as `get /profile`, typed by the OpenAPI operations. */
 export type StubRoutes = Partial<
@@ -35,6 +36,7 @@ export function withholdReply(): StubFault {
 export function createDefaultRoutes(): StubRoutes {
   let header = STUB_HEADER;
   return {
+    ...createSavedRoutes(),
     'post /auth/magic': () => {},
     'post /auth/verify': () => ({ sessionToken: 'stub-session-token', profile: STUB_PROFILE }),
     'post /auth/sign-out': () => {},

@@ -13,12 +13,32 @@ interface Notice {
   message: string;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
+  /** Called once, when the notice is hidden or replaced by another. */
+  onDismiss?: () => void;
+}
+
+// The library reports a hidden toast but not a replaced one.
+let currentNotice: Notice | null = null;
+
+function replaceCurrentNotice(notice: Notice | null): void {
+  currentNotice?.onDismiss?.();
+  currentNotice = notice;
 }
 
 /** Shows a brief notice above the dock and reads it to screen readers. */
 export function showToast(notice: Notice): void {
-  Toast.show({ type: 'notice', props: notice, visibilityTime: notice.action ? 6000 : 3000 });
+  replaceCurrentNotice(notice);
+  Toast.show({
+    type: 'notice',
+    props: notice,
+    visibilityTime: notice.action ? 6000 : 3000,
+    onHide: () => replaceCurrentNotice(null),
+  });
   AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function renderNotice({ props, hide, isVisible }: ToastConfigParams<Notice>): ReactElement {

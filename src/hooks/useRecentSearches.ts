@@ -1,13 +1,13 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../context/SessionContext';
-import { queryKeys } from '../services/account/queryKeys';
+import { getRecentSearchesQuery } from '../services/account/listQueries';
 import type { RecentSearch } from '../services/api/generated/schema';
+import { useDeleteWithUndo, useReportList } from './useReportList';
 
 export function useRecentSearches(): UseQueryResult<RecentSearch[]> {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: queryKeys.recentSearches,
-    queryFn: async () => (await api.get('/searches')).searches,
-    staleTime: 0,
-  });
+  return useReportList('recentSearches', getRecentSearchesQuery(useAccount().api));
+}
+
+export function useDeleteRecentSearch(): (vin: string) => void {
+  return useDeleteWithUndo('recentSearches', 'Search deleted');
 }

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useAccount } from '../context/SessionContext';
+import { getDeletionKey } from '../services/account/edits';
 import { queryKeys } from '../services/account/queryKeys';
 import { hasErrorStatus } from '../services/api/ApiError';
 
@@ -14,10 +15,11 @@ type SearchMutation = UseMutationResult<void, Error, string>;
 export function useSearchRequest(
   options?: UseMutationOptions<void, Error, string>,
 ): SearchMutation {
-  const { api, queryClient } = useAccount();
+  const { api, queryClient, deletionsOutbox } = useAccount();
   return useMutation({
     ...options,
     async mutationFn(vin) {
+      deletionsOutbox.cancelEdit(getDeletionKey({ listName: 'recentSearches', vin }));
       const header = await api.post('/search', { body: { vin } });
       queryClient.setQueryData(queryKeys.getHeaderKey(vin), header);
       void queryClient.invalidateQueries({ queryKey: queryKeys.recentSearches });

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { BackgroundSync } from '../components/saved/BackgroundSync';
 import { useSession } from '../context/SessionContext';
 import { useMagicLinkVerification } from '../hooks/useMagicLink';
 import { useProfile } from '../hooks/useProfile';
@@ -13,7 +14,13 @@ function SignedInNavigator(): ReactElement {
   if (zipQuery.data === undefined) {
     return <LaunchScreen error={zipQuery.error} onRetry={() => zipQuery.refetch()} />;
   }
-  return zipQuery.data === null ? <OnboardingScreen /> : <StackNavigator />;
+  if (zipQuery.data === null) return <OnboardingScreen />;
+  return (
+    <>
+      <BackgroundSync zip={zipQuery.data} />
+      <StackNavigator />
+    </>
+  );
 }
 
 /** Chooses between sign-in, onboarding and the signed-in app. */

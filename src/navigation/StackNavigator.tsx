@@ -5,6 +5,7 @@ import { colors } from '../constants/theme';
 import { DecodeScreen } from '../screens/DecodeScreen';
 import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
+import { ModuleLayoutScreen } from '../screens/ModuleLayoutScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import type { StackRoutes } from './routes';
@@ -24,6 +25,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="ModuleLayout" component={ModuleLayoutScreen} />
         <Stack.Screen name="Market" component={MarketScreen} />
         <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../screens/HomeScreen';
+import { SavedScreen } from '../screens/SavedScreen';
 import { Dock } from './Dock';
 import type { TabRoutes } from './routes';
 
@@ -14,6 +16,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={{ tabBarIcon: ({ color, size }) => <House color={color} size={size} /> }}
+      />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={{ tabBarIcon: ({ color, size }) => <Bookmark color={color} size={size} /> }}
       />
     </Tab.Navigator>
   );

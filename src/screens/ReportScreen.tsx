@@ -1,38 +1,49 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
+import { Chip } from '../components/Chip';
 import { Column } from '../components/Column';
+import { NoModules } from '../components/layout/NoModules';
 import { DetailChips } from '../components/report/DetailChips';
 import { ModuleFrame } from '../components/report/ModuleFrame';
-import { MODULE_KEYS } from '../components/report/moduleRegistry';
 import { AskingPriceTile, MileageTile } from '../components/report/ReportInputTiles';
 import { ReportLoader } from '../components/report/ReportLoader';
 import { VehicleCard } from '../components/report/VehicleCard';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { Row } from '../components/Row';
 import { RecallAdvisories } from '../components/safety/RecallAdvisories';
+import { SaveButton } from '../components/saved/SaveButton';
 import { ScreenList } from '../components/ScreenScroll';
 import { SectionHeading } from '../components/SectionHeading';
+import { useModuleLayout } from '../hooks/useModuleLayout';
 import { useRefreshReport } from '../hooks/useRefreshReport';
 import { useReportHeader } from '../hooks/useReportHeader';
 import type { StackScreenProps } from '../navigation/routes';
+import { listVisibleKeys } from '../utils/moduleLayout';
 import { formatVehicleName } from '../utils/vehicleNames';
 
 /** Past this scroll offset the vehicle's name has left the screen, so the header shows it. */
 const TITLE_SCROLL_OFFSET = 220;
 
-export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElement {
+export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>): ReactElement {
   const { vin } = route.params;
   const vehicleName = useReportHeader(vin, header => formatVehicleName(header.vehicle)).data;
   const refreshReport = useRefreshReport(vin);
+  const [layout] = useModuleLayout();
   const [isTitleShown, setIsTitleShown] = useState(false);
 
   return (
-    <VehicleScreen vin={vin} title={isTitleShown ? vehicleName : undefined} subtitle={vin}>
+    <VehicleScreen
+      vin={vin}
+      title={isTitleShown ? vehicleName : undefined}
+      subtitle={vin}
+      actions={<SaveButton vin={vin} />}
+    >
       {vehicle => (
         <>
           <ReportLoader vin={vin} />
           <ScreenList
             testID="report"
-            data={MODULE_KEYS}
+            data={listVisibleKeys(layout)}
             keyExtractor={moduleKey => moduleKey}
             renderItem={({ item }) => <ModuleFrame moduleKey={item} vehicle={vehicle} />}
             initialNumToRender={3}
@@ -41,6 +52,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
             onScroll={({ nativeEvent }) =>
               setIsTitleShown(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
             }
+            ListEmptyComponent={NoModules}
             ListHeaderComponent={
               <Column>
                 <RecallAdvisories vin={vin} />
@@ -51,7 +63,16 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
                 </Row>
                 <Column gap={0}>
                   <DetailChips vin={vin} />
-                  <SectionHeading title="Your report" />
+                  <SectionHeading
+                    title="Your report"
+                    action={
+                      <Chip
+                        label="Edit layout"
+                        icon={SlidersHorizontal}
+                        onPress={() => navigation.navigate('ModuleLayout')}
+                      />
+                    }
+                  />
                 </Column>
               </Column>
             }

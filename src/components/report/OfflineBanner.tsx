@@ -1,32 +1,40 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useConnectivity';
-import { useVehicle } from '../../hooks/useReportHeader';
+import { type Freshness, useReportFreshness } from '../../hooks/useReportFreshness';
 import { formatDate } from '../../utils/format';
 import { Banner } from '../Banner';
+
+interface AsOfBannerProps extends Freshness {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Dates cached data while the device is offline or its refresh has failed. */
+export function AsOfBanner({
+  fetchedAt,
+  hasRefreshFailed,
+  style,
+}: AsOfBannerProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (fetchedAt === null || (isOnline && !hasRefreshFailed)) return null;
+
+  const cause = isOnline ? "Couldn't refresh" : "You're offline";
+  return (
+    <View style={style}>
+      <Banner icon={WifiOff} tone="warning" title={`${cause} · as of ${formatDate(fetchedAt)}`} />
+    </View>
+  );
+}
 
 interface OfflineBannerProps {
   vin: string;
 }
 
-/** Dates a cached report while the device is offline or its refresh has failed. */
-export function OfflineBanner({ vin }: OfflineBannerProps): ReactElement | null {
-  const isOnline = useIsOnline();
-  const { data, dataUpdatedAt, isRefetchError } = useVehicle(vin);
-  if (!data || (isOnline && !isRefetchError)) return null;
-
-  const cause = isOnline ? "Couldn't refresh" : "You're offline";
-  return (
-    <View style={styles.container}>
-      <Banner
-        icon={WifiOff}
-        tone="warning"
-        title={`${cause} · as of ${formatDate(dataUpdatedAt)}`}
-      />
-    </View>
-  );
+/** The `AsOfBanner` of a report, under a screen's header. */
+export function OfflineBanner({ vin }: OfflineBannerProps): ReactElement {
+  return <AsOfBanner {...useReportFreshness(vin)} style={styles.container} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,8 @@ export interface AccountStorage {
   eraseAll: () => Promise<void>;
 }
 
-export function createAccountStorage(userId: string): AccountStorage {
+/** `onWriteFailed` replaces a rejection, because cache and outbox writes are not awaited. */
+export function createAccountStorage(userId: string, onWriteFailed: () => void): AccountStorage {
   const prefix = `account:${userId}:`;
   let isErased = false;
 
@@ -22,7 +23,7 @@ export function createAccountStorage(userId: string): AccountStorage {
   return {
     getItem: key => AsyncStorage.getItem(prefix + key),
     async setItem(key, value) {
-      if (!isErased) await AsyncStorage.setItem(prefix + key, value);
+      if (!isErased) await AsyncStorage.setItem(prefix + key, value).catch(onWriteFailed);
     },
     removeItem: key => AsyncStorage.removeItem(prefix + key),
     listKeys: async () => (await listPrefixedKeys()).map(key => key.slice(prefix.length)),

@@ -1,10 +1,9 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { type DefaultOptions, QueryClient } from '@tanstack/react-query';
 import type { AccountStorage } from './accountStorage';
+import { queryKeys } from './queryKeys';
+import { createPersister } from './queryStorage';
 
-/** Change it when a cached response no longer fits its type; older entries are fetched again. */
-const CACHE_VERSION = '1';
-const STALE_TIME_MS = 15 * 60_000;
+export const STALE_TIME_MS = 15 * 60_000;
 
 // With networkMode 'always', a request made offline fails at once with the code `offline` instead
 // of pausing, and a query still restores from storage.
@@ -25,18 +24,16 @@ export function createSignedOutQueryClient(): QueryClient {
 
 /** Returns a client that stores each query as its own entry and restores it on first use. */
 export function createPersistedQueryClient(storage: AccountStorage): QueryClient {
-  const persister = experimental_createQueryPersister({
-    storage,
-    prefix: 'query',
-    buster: CACHE_VERSION,
-    maxAge: Infinity,
-    refetchOnRestore: 'always',
-  });
+  const persister = createPersister(storage, 'always');
   const queryClient = new QueryClient({
     defaultOptions: {
       ...DEFAULT_OPTIONS,
       queries: { ...DEFAULT_OPTIONS.queries, persister: persister.persisterFn },
     },
+  });
+  // A cold start can restore hundreds of report entries, so these are fetched only when stale.
+  queryClient.setQueryDefaults(queryKeys.reports, {
+    persister: createPersister(storage).persisterFn,
   });
 
   // The persister stores fetched data only; `manual` marks data written by setQueryData.

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Session } from '../api/generated/schema';
 import type { StoredSession } from '../secureStorage/SecureStorage';
@@ -24,6 +25,7 @@ export function createSessionStore(
       const account = await openAccount(storedSession, {
         apiUrl,
         onEditRejected: () => showError("We couldn't save one of your changes."),
+        onWriteFailed: () => showError("We couldn't store this for offline use. Free up space."),
         onUnauthenticated() {
           // A late reply to an earlier session must not end the current one.
           if (getState().account !== account) return;
@@ -60,7 +62,11 @@ export function createSessionStore(
         const { account } = getState();
         setState({ account: null });
         account?.close();
-        await Promise.all([secureStorage.deleteSession(), account?.storage.eraseAll()]);
+        await Promise.all([
+          secureStorage.deleteSession(),
+          account?.storage.eraseAll(),
+          Image.clearDiskCache(),
+        ]);
       },
     };
   });

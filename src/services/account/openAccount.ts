@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, createApiClient } from '../api/createApiClient';
+import type { ModuleLayout } from '../api/generated/schema';
 import type { StoredSession } from '../secureStorage/SecureStorage';
 import { type AccountStorage, createAccountStorage } from './accountStorage';
 import { createPersistedQueryClient } from './createQueryClient';
+import { createReportSync, type ReportSync } from './createReportSync';
+import { type Deletion, type InputEdit, sendDeletion, sendInputEdit, sendLayout } from './edits';
 import { openOutbox, type Outbox } from './openOutbox';
-import { type InputEdit, sendInputEdit } from './sendInputEdit';
 
 /** Everything on the device that belongs to the signed-in user. */
 export interface Account {
@@ -13,6 +15,9 @@ export interface Account {
   queryClient: QueryClient;
   storage: AccountStorage;
   inputsOutbox: Outbox<InputEdit>;
+  layoutOutbox: Outbox<ModuleLayout>;
+  deletionsOutbox: Outbox<Deletion>;
+  syncReports: ReportSync['syncReports'];
   /** Stops background work and releases memory. Stored data is kept. */
   close: () => void;
 }
@@ -21,30 +26,46 @@ interface AccountOptions {
   apiUrl: string;
   onUnauthenticated: () => void;
   onEditRejected: () => void;
+  onWriteFailed: () => void;
 }
 
 export async function openAccount(
   { userId, sessionToken }: StoredSession,
-  { apiUrl, onUnauthenticated, onEditRejected }: AccountOptions,
+  { apiUrl, onUnauthenticated, onEditRejected, onWriteFailed }: AccountOptions,
 ): Promise<Account> {
   const api = createApiClient(apiUrl, { sessionToken, onUnauthenticated });
-  const storage = createAccountStorage(userId);
+  const storage = createAccountStorage(userId, onWriteFailed);
   const queryClient = createPersistedQueryClient(storage);
-  const inputsOutbox = await openOutbox<InputEdit>({
-    storage,
-    storageKey: 'inputsOutbox',
-    sendEdit: edit => sendInputEdit(api, queryClient, edit),
-    onRejected: onEditRejected,
-  });
+  const reportSync = createReportSync({ api, queryClient, storage });
+
+  function openAccountOutbox<Edit>(
+    storageKey: string,
+    sendEdit: (apiClient: ApiClient, client: QueryClient, edit: Edit) => Promise<void>,
+  ): Promise<Outbox<Edit>> {
+    return openOutbox<Edit>({
+      storage,
+      storageKey,
+      sendEdit: edit => sendEdit(api, queryClient, edit),
+      onRejected: onEditRejected,
+    });
+  }
+
+  const outboxes = {
+    inputsOutbox: await openAccountOutbox('inputsOutbox', sendInputEdit),
+    layoutOutbox: await openAccountOutbox('layoutOutbox', sendLayout),
+    deletionsOutbox: await openAccountOutbox('deletionsOutbox', sendDeletion),
+  };
 
   return {
     userId,
     api,
     queryClient,
     storage,
-    inputsOutbox,
+    ...outboxes,
+    syncReports: reportSync.syncReports,
     close() {
-      inputsOutbox.close();
+      for (const outbox of Object.values(outboxes)) outbox.close();
+      reportSync.close();
       queryClient.clear();
     },
   };

@@ -6,12 +6,17 @@ import type { AccountStorage } from './accountStorage';
 
 const DEBOUNCE_DELAY_MS = 400;
 const RETRY_DELAY_MS = 30_000;
+const INVALID_EDIT_STATUSES = [400, 413, 422];
 
 /** Edits that the server has not acknowledged yet. They survive a restart and are sent in order. */
 export interface Outbox<Edit> {
   store: StoreApi<Record<string, Edit>>;
   /** Queues `edit`, replacing an unsent edit with the same `key`. */
   addEdit: (key: string, edit: Edit) => void;
+  /** Queues `edit` but does not send it until `releaseEdit(key)` is called or the app restarts. */
+  addDeferredEdit: (key: string, edit: Edit) => void;
+  releaseEdit: (key: string) => void;
+  cancelEdit: (key: string) => void;
   /** Sends the queued edits now. Those that fail stay queued. */
   sendEdits: () => Promise<void>;
   close: () => void;
@@ -35,6 +40,7 @@ export async function openOutbox<Edit>(options: OutboxOptions<Edit>): Promise<Ou
   );
   await store.persist.rehydrate();
 
+  const deferredKeys = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let lastRun = Promise.resolve();
   let isClosed = false;
@@ -44,24 +50,31 @@ export async function openOutbox<Edit>(options: OutboxOptions<Edit>): Promise<Ou
     if (!isClosed) timer = setTimeout(sendEdits, delayMs);
   }
 
-  function removeUnlessReplaced(key: string, sentEdit: Edit): void {
-    const { [key]: queuedEdit, ...otherEdits } = store.getState();
-    if (queuedEdit === sentEdit) store.setState(otherEdits, true);
+  function removeEdit(key: string): void {
+    if (!(key in store.getState())) return;
+    const otherEdits = Object.entries(store.getState()).filter(([otherKey]) => otherKey !== key);
+    store.setState(Object.fromEntries(otherEdits), true);
+    deferredKeys.delete(key);
   }
 
-  async function sendQueuedEdit(key: string, edit: Edit): Promise<void> {
+  async function sendQueuedEdit(key: string): Promise<void> {
+    const edit = store.getState()[key];
+    if (edit === undefined || deferredKeys.has(key) || isClosed) return;
     try {
       await options.sendEdit(edit);
     } catch (error) {
-      if (!hasErrorStatus(error, 400)) return scheduleRun(RETRY_DELAY_MS);
+      // Access returns only with a search or a purchase, so a timed retry would never end.
+      if (hasErrorStatus(error, 402)) return;
+      const isInvalid = INVALID_EDIT_STATUSES.some(status => hasErrorStatus(error, status));
+      if (!isInvalid) return scheduleRun(RETRY_DELAY_MS);
       options.onRejected();
     }
-    removeUnlessReplaced(key, edit);
+    if (store.getState()[key] === edit) removeEdit(key);
   }
 
   function sendEdits(): Promise<void> {
     lastRun = lastRun.then(async () => {
-      for (const [key, edit] of Object.entries(store.getState())) await sendQueuedEdit(key, edit);
+      for (const key of Object.keys(store.getState())) await sendQueuedEdit(key);
     });
     return lastRun;
   }
@@ -77,6 +90,14 @@ export async function openOutbox<Edit>(options: OutboxOptions<Edit>): Promise<Ou
       store.setState({ [key]: edit });
       scheduleRun();
     },
+    addDeferredEdit(key, edit) {
+      deferredKeys.add(key);
+      store.setState({ [key]: edit });
+    },
+    releaseEdit(key) {
+      if (deferredKeys.delete(key)) scheduleRun();
+    },
+    cancelEdit: removeEdit,
     close() {
       isClosed = true;
       clearTimeout(timer);

@@ -9,6 +9,7 @@ export const queryKeys = {
   recentSearches: ['recentSearches'],
   savedReports: ['savedReports'],
   layout: ['layout'],
+  reports: ['report'],
   getReportKey: (vin: string) => ['report', vin],
   getHeaderKey: (vin: string) => ['report', vin, 'header'],
   getSectionKey: (vin: string, name: SectionName) => ['report', vin, name],

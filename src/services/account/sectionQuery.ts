@@ -1,5 +1,6 @@
 import type { ApiClient } from '../api/createApiClient';
 import type { Section, SectionName } from '../api/sectionTypes';
+import type { QueryDefinition } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 
 export interface SectionParameters {
@@ -12,11 +13,8 @@ export interface CachedSection {
   name: SectionName;
   parameters: SectionParameters;
   section: Section<unknown>;
-}
-
-interface SectionQuery {
-  queryKey: string[];
-  queryFn: () => Promise<CachedSection>;
+  /** Unix time in ms. A query's `dataUpdatedAt` is briefly the time of its restore instead. */
+  fetchedAt: number;
 }
 
 /** Returns those of `parameters` that the section `name` reads. */
@@ -35,7 +33,7 @@ export function getSectionQuery(
   vin: string,
   name: SectionName,
   currentParameters: SectionParameters,
-): SectionQuery {
+): QueryDefinition<CachedSection> {
   const parameters = selectParameters(name, currentParameters);
   return {
     queryKey: queryKeys.getSectionKey(vin, name),
@@ -43,6 +41,7 @@ export function getSectionQuery(
       name,
       parameters,
       section: await api.get(`/report/{vin}/${name}`, { path: { vin }, query: parameters }),
+      fetchedAt: Date.now(),
     }),
   };
 }

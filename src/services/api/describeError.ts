@@ -1,4 +1,5 @@
 import { type ApiErrorCode, getErrorCode } from './ApiError';
+import { API_LIMITS } from './generated/limits';
 
 export interface ErrorDescription {
   title: string;
@@ -34,6 +35,10 @@ const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
   zipNotAssigned: {
     title: "We can't find that ZIP code",
     message: 'Check the five digits and try again.',
+  },
+  savedLimitReached: {
+    title: `You can save up to ${API_LIMITS.SavedReportList.savedReports.maxItems} reports`,
+    message: 'Delete one from Saved to make room.',
   },
   vinNotDecoded: {
     title: "We couldn't identify this vehicle",

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Column } from '../components/Column';
+import { AsOfBanner } from '../components/report/OfflineBanner';
+import { SavedPlaceholder } from '../components/saved/SavedPlaceholder';
+import { SavedReportRow } from '../components/saved/SavedReportRow';
+import { Screen } from '../components/Screen';
+import { ScreenList } from '../components/ScreenScroll';
+import { TabHeading } from '../components/TabHeading';
+import { useSavedReports } from '../hooks/useSavedReports';
+import { API_LIMITS } from '../services/api/generated/limits';
+
+const MAX_SAVED_REPORTS = API_LIMITS.SavedReportList.savedReports.maxItems;
+
+export function SavedScreen(): ReactElement {
+  const { data: savedReports = [], dataUpdatedAt, isRefetchError, refetch } = useSavedReports();
+  const savedCount = savedReports.length;
+
+  return (
+    <Screen>
+      <ScreenList
+        testID="saved"
+        data={savedReports}
+        keyExtractor={report => report.vin}
+        renderItem={({ item }) => <SavedReportRow savedReport={item} />}
+        onRefresh={refetch}
+        ListEmptyComponent={SavedPlaceholder}
+        ListHeaderComponent={
+          <Column gap={6}>
+            <TabHeading
+              overline={
+                savedCount > 0 ? `${savedCount} of ${MAX_SAVED_REPORTS} saved` : 'Your shortlist'
+              }
+              title="Saved reports"
+            />
+            {savedCount > 0 && (
+              <AsOfBanner fetchedAt={dataUpdatedAt} hasRefreshFailed={isRefetchError} />
+            )}
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
