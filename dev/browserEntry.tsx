@@ -6,11 +6,17 @@ import { createFakeServices } from './createFakeServices';
 import { DEV_API_URL } from './devApi';
 import { DevRoot } from './DevRoot';
 import { devSettings } from './devSettings';
+import { fakeDocuments } from './documents.fake';
+import { showDocumentDialog } from './showDocumentDialog';
 
 const services = createFakeServices(DEV_API_URL);
 
 // Playwright sets the fakes' switches through this global.
 Object.assign(globalThis, { devSettings });
+
+// Playwright reads the printed or exported document through this global.
+Object.assign(globalThis, { fakeDocuments });
+fakeDocuments.lastRequest.subscribe(request => request && showDocumentDialog(request));
 
 void loadAsync({
   [fonts.medium]: require('../src/assets/fonts/Manrope-Medium.ttf'),

@@ -1,5 +1,6 @@
 import { deviceLinks } from '../src/services/links/deviceLinks';
 import type { Services } from '../src/services/Services';
+import { fakeDocuments } from './documents.fake';
 import { createFakeLinks, type FakeLinks } from './links.fake';
 import { fakeNetwork } from './network.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
@@ -12,6 +13,7 @@ export interface DevServices extends Services {
 export function createFakeServices(apiUrl: string): DevServices {
   return {
     apiUrl,
+    documents: fakeDocuments,
     links: createFakeLinks(deviceLinks),
     network: fakeNetwork,
     secureStorage: fakeSecureStorage,

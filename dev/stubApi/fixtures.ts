@@ -60,6 +60,7 @@ export const STUB_HEADER: ReportHeader = {
     epaConfigurationId: null,
     inServiceDate: null,
     ownership: null,
+    sticker: null,
     notes: null,
   },
   savedLabel: null,

@@ -24,6 +24,15 @@ export const colors = {
   brandPaint: '#3B73D1',
 } as const;
 
+/** The colors of printed documents. Each pairing keeps its contrast in grayscale. */
+export const printColors = {
+  paper: '#FFFFFF',
+  foreground: '#101216',
+  foregroundMuted: '#4A4F5A',
+  header: '#0F2547',
+  headerAccent: '#8CC4FF',
+} as const;
+
 export type ColorName = keyof typeof colors;
 
 /** The colors that carry a meaning and can tint a surface. */

@@ -1,3 +1,4 @@
+import type { Documents } from './documents/Documents';
 import type { Links } from './links/Links';
 import type { Network } from './network/Network';
 import type { SecureStorage } from './secureStorage/SecureStorage';
@@ -5,6 +6,7 @@ import type { SecureStorage } from './secureStorage/SecureStorage';
 /** What the app needs from the device. An entry point passes an implementation to `<App>`. */
 export interface Services {
   apiUrl: string;
+  documents: Documents;
   links: Links;
   network: Network;
   secureStorage: SecureStorage;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ownershipInputsSchema } from '../ownership/ownershipInputsSchema.ts';
+import { stickerDraftSchema } from './stickerDraftSchema.ts';
 
 export const mileageSchema = z.int().min(0).max(999_999);
 
@@ -23,6 +24,7 @@ export const reportInputsSchema = z
     epaConfigurationId: z.int().min(1).max(9_999_999).nullable(),
     inServiceDate: z.iso.date().nullable(),
     ownership: z.union([ownershipInputsSchema, z.null()]),
+    sticker: z.union([stickerDraftSchema, z.null()]),
     notes: z.string().max(4000).nullable(),
   })
   .meta({ id: 'ReportInputs' });

@@ -1,0 +1,14 @@
+export interface PrintableDocument {
+  /** Without an extension. It becomes part of a URL, so it holds only letters, digits and hyphens. */
+  fileName: string;
+  /** The output of `renderDocument`. */
+  html: string;
+}
+
+/** Both methods produce US Letter pages, and resolve when the user cancels. */
+export interface Documents {
+  /** Opens the system's print dialog. */
+  printDocument: (document: PrintableDocument) => Promise<void>;
+  /** Opens the share sheet with `document` as a PDF. */
+  exportPdf: (document: PrintableDocument) => Promise<void>;
+}
