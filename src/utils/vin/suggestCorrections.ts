@@ -14,13 +14,14 @@ function replaceWithLookAlike(vin: string, index: number): string {
 }
 
 /** The last four characters of a US VIN are digits, and its year code is never 0, U or Z. */
-function isPlausibleVin(vin: string): boolean {
-  return /^.{9}[^0UZ].{3}\d{4}$/.test(vin) && hasValidCheckDigit(vin);
+export function hasUsVinStructure(vin: string): boolean {
+  return /^.{9}[^0UZ].{3}\d{4}$/.test(vin);
 }
 
 /** Returns the valid VINs that differ from `mistypedVin` by one look-alike character. */
 export function suggestCorrections(mistypedVin: string): string[] {
   return [...mistypedVin]
     .map((_, index) => replaceWithLookAlike(mistypedVin, index))
-    .filter(isPlausibleVin);
+    .filter(hasUsVinStructure)
+    .filter(hasValidCheckDigit);
 }
