@@ -8,6 +8,9 @@ config.resolver.blockList = [
   new RegExp(`^${__dirname}/(server|build|screenshots|test-results)/`),
 ];
 
+// The browser preview's barcode reader loads its WebAssembly binary as an asset.
+config.resolver.assetExts.push('wasm');
+
 // Xcode, Gradle and `npm run bundle` all build the release bundle through this file.
 if (process.env.NODE_ENV === 'production') {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';

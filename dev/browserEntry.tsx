@@ -2,6 +2,7 @@ import './preview.css';
 import { registerRootComponent } from 'expo';
 import { loadAsync } from 'expo-font';
 import { fonts } from '../src/constants/theme';
+import { BrowserCameraPreview } from './browserCamera/BrowserCameraPreview';
 import { createFakeServices } from './createFakeServices';
 import { DEV_API_URL } from './devApi';
 import { DevRoot } from './DevRoot';
@@ -10,6 +11,7 @@ import { fakeDocuments } from './documents.fake';
 import { showDocumentDialog } from './showDocumentDialog';
 
 const services = createFakeServices(DEV_API_URL);
+services.camera.Preview = BrowserCameraPreview;
 
 // Playwright sets the fakes' switches through this global.
 Object.assign(globalThis, { devSettings });

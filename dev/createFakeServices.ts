@@ -1,6 +1,8 @@
 import { deviceLinks } from '../src/services/links/deviceLinks';
 import type { Services } from '../src/services/Services';
+import { createFakeCamera } from './camera.fake';
 import { fakeDocuments } from './documents.fake';
+import { createFakeHaptics } from './haptics.fake';
 import { createFakeLinks, type FakeLinks } from './links.fake';
 import { fakeNetwork } from './network.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
@@ -14,6 +16,8 @@ export function createFakeServices(apiUrl: string): DevServices {
   return {
     apiUrl,
     documents: fakeDocuments,
+    camera: createFakeCamera(),
+    haptics: createFakeHaptics(),
     links: createFakeLinks(deviceLinks),
     network: fakeNetwork,
     secureStorage: fakeSecureStorage,

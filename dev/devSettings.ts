@@ -1,15 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import type { CameraAccess } from '../src/services/camera/Camera';
 
 export interface DevSettings {
   isOffline: boolean;
+  cameraAccess: CameraAccess;
+  isCameraFailing: boolean;
   /** The fault that the panel last set on the dev server. */
   sectionFault: { section: string; mode: 'none' | 'failing' | 'slow' };
 }
 
 const DEFAULT_SETTINGS: DevSettings = {
   isOffline: false,
+  cameraAccess: 'granted',
+  isCameraFailing: false,
   sectionFault: { section: 'recalls', mode: 'none' },
 };
 

@@ -65,7 +65,11 @@ export function BrowserCameraPreview(props: CameraPreviewProps): ReactElement {
             onPress={() => drawLabel(label).then(showImage)}
           />
         ))}
-        <Chip tone="chartViolet" label="Choose an image" onPress={() => chooseImageFile(showImage)} />
+        <Chip
+          tone="chartViolet"
+          label="Choose an image"
+          onPress={() => chooseImageFile(showImage)}
+        />
       </Row>
     </>
   );

@@ -14,6 +14,18 @@ export function DeviceSwitches(): ReactElement {
         value={settings.isOffline ? 'offline' : 'online'}
         onChange={option => devSettings.setState({ isOffline: option === 'offline' })}
       />
+      <ChoiceGroup
+        title="Camera access (browser)"
+        options={['granted', 'undetermined', 'denied', 'blocked', 'unavailable']}
+        value={settings.cameraAccess}
+        onChange={cameraAccess => devSettings.setState({ cameraAccess })}
+      />
+      <ChoiceGroup
+        title="Camera (browser)"
+        options={['working', 'failing']}
+        value={settings.isCameraFailing ? 'failing' : 'working'}
+        onChange={option => devSettings.setState({ isCameraFailing: option === 'failing' })}
+      />
     </>
   );
 }

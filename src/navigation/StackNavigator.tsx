@@ -8,6 +8,7 @@ import { MarketScreen } from '../screens/MarketScreen';
 import { ModuleLayoutScreen } from '../screens/ModuleLayoutScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
 import type { StackRoutes } from './routes';
 import { navigationRef } from './submitVinOnHome';
 import { TabNavigator } from './TabNavigator';
@@ -24,6 +25,11 @@ export function StackNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Scanner"
+          component={ScannerScreen}
+          options={{ animation: 'fade', animationDuration: 200 }}
+        />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="ModuleLayout" component={ModuleLayoutScreen} />
         <Stack.Screen name="Market" component={MarketScreen} />

@@ -2,9 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** What another screen asks of Home's VIN field. Home handles it once. */
+export type VinFieldRequest =
+  { action: 'focus' } | { action: 'submit'; vin: string; paintCode?: string };
+
 export type TabRoutes = {
-  /** `submittedVin` fills the VIN field and submits it. */
-  Home: { submittedVin?: string } | undefined;
+  Home: { fieldRequest?: VinFieldRequest } | undefined;
   Saved: undefined;
   Account: undefined;
 };

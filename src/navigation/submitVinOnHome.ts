@@ -1,9 +1,20 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import type { StackRoutes } from './routes';
+import type { StackRoutes, VinFieldRequest } from './routes';
 
 export const navigationRef = createNavigationContainerRef<StackRoutes>();
 
-/** Returns to Home from any screen, where `vin` fills the field and is submitted. */
-export function submitVinOnHome(vin: string): void {
-  navigationRef.navigate('Tabs', { screen: 'Home', params: { submittedVin: vin } }, { pop: true });
+function returnToHome(fieldRequest: VinFieldRequest): void {
+  navigationRef.navigate('Tabs', { screen: 'Home', params: { fieldRequest } }, { pop: true });
+}
+
+/**
+ * Returns to Home from any screen, where `vin` fills the field and is submitted. A scanned
+ * `paintCode` fills the report's empty paint input once a search of `vin` succeeds.
+ */
+export function submitVinOnHome(vin: string, paintCode?: string): void {
+  returnToHome({ action: 'submit', vin, paintCode });
+}
+
+export function focusVinFieldOnHome(): void {
+  returnToHome({ action: 'focus' });
 }

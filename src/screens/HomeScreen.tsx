@@ -56,8 +56,8 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>): React
           <Column gap={6}>
             <TabHeading overline={locationQuery.data} title={'Which car are\nwe looking at?'} />
             <VinSearchForm
-              submittedVin={route.params?.submittedVin}
-              onSubmittedVinHandled={() => navigation.setParams({ submittedVin: undefined })}
+              request={route.params?.fieldRequest}
+              onRequestHandled={() => navigation.setParams({ fieldRequest: undefined })}
             />
             <ChipGroup>
               <QuotaChip />

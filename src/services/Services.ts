@@ -1,4 +1,6 @@
+import type { Camera } from './camera/Camera';
 import type { Documents } from './documents/Documents';
+import type { Haptics } from './haptics/Haptics';
 import type { Links } from './links/Links';
 import type { Network } from './network/Network';
 import type { SecureStorage } from './secureStorage/SecureStorage';
@@ -7,6 +9,8 @@ import type { SecureStorage } from './secureStorage/SecureStorage';
 export interface Services {
   apiUrl: string;
   documents: Documents;
+  camera: Camera;
+  haptics: Haptics;
   links: Links;
   network: Network;
   secureStorage: SecureStorage;

@@ -1,4 +1,6 @@
+import { deviceCamera } from './camera/deviceCamera';
 import { deviceDocuments } from './documents/deviceDocuments';
+import { deviceHaptics } from './haptics/deviceHaptics';
 import { deviceLinks } from './links/deviceLinks';
 import { createDeviceNetwork } from './network/deviceNetwork';
 import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
@@ -8,6 +10,8 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     documents: deviceDocuments,
+    camera: deviceCamera,
+    haptics: deviceHaptics,
     links: deviceLinks,
     network: createDeviceNetwork(),
     secureStorage: deviceSecureStorage,

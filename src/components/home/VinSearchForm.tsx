@@ -1,30 +1,42 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { useVinSearch } from '../../hooks/useVinSearch';
+import type { VinFieldRequest } from '../../navigation/routes';
 import { hasErrorStatus } from '../../services/api/ApiError';
 import { findVinProblem, type VinProblem } from '../../utils/vin/findVinProblem';
 import { normalizeVinInput } from '../../utils/vin/normalizeVinInput';
 import { Column } from '../Column';
 import { ErrorBanner } from '../ErrorState';
+import { ScannedPaintWriter } from './ScannedPaintWriter';
 import { VinField } from './VinField';
 import { VinProblemBanner } from './VinProblemBanner';
 
-interface VinSearchFormProps {
-  /** A VIN from another screen, which fills the field and is submitted once. */
-  submittedVin?: string;
-  onSubmittedVinHandled: () => void;
+/** A native field cannot take focus until the screen transition has attached it to the window. */
+const FOCUS_DELAY_MS = 300;
+
+interface ScannedPaint {
+  vin: string;
+  code: string;
+  isSearched: boolean;
 }
 
-export function VinSearchForm({
-  submittedVin,
-  onSubmittedVinHandled,
-}: VinSearchFormProps): ReactElement {
+interface VinSearchFormProps {
+  request?: VinFieldRequest;
+  onRequestHandled: () => void;
+}
+
+export function VinSearchForm({ request, onRequestHandled }: VinSearchFormProps): ReactElement {
+  const { haptics } = useServices();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const search = useVinSearch();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<VinProblem | null>(null);
+  // Outlives a refused search, so that the code still applies after a purchase or a retry.
+  const [scannedPaint, setScannedPaint] = useState<ScannedPaint | null>(null);
+  const fieldRef = useRef<TextInput>(null);
 
   function changeText(newText: string): void {
     setText(normalizeVinInput(newText));
@@ -36,31 +48,42 @@ export function VinSearchForm({
     if (search.isPending) return;
     changeText(vin);
     Keyboard.dismiss();
-    search.mutate(vin);
+    search.mutate(vin, {
+      onSuccess() {
+        haptics.playFeedback('impact');
+        setScannedPaint(paint => (paint?.vin === vin ? { ...paint, isSearched: true } : paint));
+      },
+    });
   }
 
   function validateAndSearch(vin: string): void {
     const foundProblem = findVinProblem(vin);
     changeText(vin);
-    if (foundProblem) setProblem(foundProblem);
-    else searchVin(vin);
+    if (!foundProblem) return searchVin(vin);
+    haptics.playFeedback('warning');
+    setProblem(foundProblem);
   }
 
   const handleReturn = useEffectEvent(() => {
-    if (submittedVin !== undefined) {
-      onSubmittedVinHandled();
-      validateAndSearch(submittedVin);
-    } else if (search.isSuccess) {
-      changeText('');
+    if (search.isSuccess) changeText('');
+    if (!request) return;
+    onRequestHandled();
+    if (request.action === 'focus') {
+      setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
+      return;
     }
+    const { vin, paintCode } = request;
+    if (paintCode) setScannedPaint({ vin, code: paintCode, isSearched: false });
+    validateAndSearch(vin);
   });
   useEffect(() => {
     if (isFocused) handleReturn();
-  }, [isFocused, submittedVin]);
+  }, [isFocused, request]);
 
   return (
     <Column>
       <VinField
+        ref={fieldRef}
         value={text}
         isSearching={search.isPending}
         onChangeText={changeText}
@@ -69,6 +92,13 @@ export function VinSearchForm({
       />
       {problem && <VinProblemBanner vin={text} problem={problem} onSearch={searchVin} />}
       {!hasErrorStatus(search.error, 402) && <ErrorBanner error={search.error} />}
+      {scannedPaint?.isSearched && (
+        <ScannedPaintWriter
+          vin={scannedPaint.vin}
+          code={scannedPaint.code}
+          onDone={() => setScannedPaint(null)}
+        />
+      )}
     </Column>
   );
 }

@@ -32,7 +32,8 @@ const NOTICES = {
     icon: CameraOff,
     tone: 'neutral',
     title: 'No camera found',
-    message: "This device has no camera that we can use. Type the VIN and you'll get the same report.",
+    message:
+      "This device has no camera that we can use. Type the VIN and you'll get the same report.",
   },
   failed: {
     icon: TriangleAlert,

@@ -3,6 +3,15 @@ import type { ReactElement } from 'react';
 import { focusVinFieldOnHome } from '../../navigation/submitVinOnHome';
 import { Button, type ButtonProps } from '../Button';
 
-export function ManualEntryButton({ variant = 'secondary' }: Pick<ButtonProps, 'variant'>): ReactElement {
-  return <Button variant={variant} icon={Keyboard} label="Type it instead" onPress={focusVinFieldOnHome} />;
+export function ManualEntryButton({
+  variant = 'secondary',
+}: Pick<ButtonProps, 'variant'>): ReactElement {
+  return (
+    <Button
+      variant={variant}
+      icon={Keyboard}
+      label="Type it instead"
+      onPress={focusVinFieldOnHome}
+    />
+  );
 }

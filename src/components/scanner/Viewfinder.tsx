@@ -29,7 +29,9 @@ export function Viewfinder({ header, children }: ViewfinderProps): ReactElement 
         </View>
         <View style={styles.frame} />
       </View>
-      <View style={[styles.scrim, styles.lowerArea, { paddingBottom: insets.bottom + spacing.screen }]}>
+      <View
+        style={[styles.scrim, styles.lowerArea, { paddingBottom: insets.bottom + spacing.screen }]}
+      >
         {children}
       </View>
     </>

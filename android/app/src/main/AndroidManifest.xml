@@ -34,8 +34,11 @@
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="false">
 
-    <!-- Play services downloads the text recognition model at install time, not at the first scan. -->
-    <meta-data android:name="com.google.mlkit.vision.DEPENDENCIES" android:value="ocr" />
+    <!-- ML Kit sends usage metrics through the backend that this service registers. Without a
+      backend, the transport runtime discards each event before storing it. -->
+    <service
+      android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+      tools:node="remove" />
 
     <activity
       android:name=".MainActivity"
