@@ -1,0 +1,73 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { WarrantyCoverage, WarrantyTerm } from '../../services/api/generated/schema';
+import type { InServiceDate } from './inServiceDate';
+
+export type WarrantyState = 'active' | 'expired' | 'unknown';
+
+export interface CoverageStatus extends Pick<WarrantyCoverage, 'kind' | 'isAssumed'> {
+  status: WarrantyState;
+  /** The term that applies to this owner. */
+  term: WarrantyTerm;
+  /** Epoch milliseconds. */
+  endTime: number;
+  hasTimeLeft: boolean;
+  /** Whole months, so 0 during the last one. */
+  monthsLeft: number;
+  /** Null when the mileage is unlimited. */
+  milesLeft: number | null;
+}
+
+export interface WarrantyUsage {
+  inServiceDate: InServiceDate;
+  mileage: number;
+  isMileageAssumed: boolean;
+  isFirstOwner: boolean;
+  now: Date;
+}
+
+export interface WarrantyStatus extends Omit<WarrantyUsage, 'now'> {
+  /** Ignores corrosion coverage, which pays for no mechanical repair. */
+  status: WarrantyState;
+  /** The broadest active coverage other than corrosion. */
+  primaryCoverage: CoverageStatus | null;
+  coverages: CoverageStatus[];
+}
+
+function getCoverageStatus(coverage: WarrantyCoverage, usage: WarrantyUsage): CoverageStatus {
+  const term = usage.isFirstOwner ? coverage.term : (coverage.laterOwnerTerm ?? coverage.term);
+  const endDate = addMonths(parseISO(usage.inServiceDate.date), term.months);
+  const hasTimeLeft = endDate > usage.now;
+  const milesLeft = term.miles === null ? null : Math.max(0, term.miles - usage.mileage);
+
+  function getState(): WarrantyState {
+    if (!hasTimeLeft) return 'expired';
+    if (milesLeft !== 0) return 'active';
+    // An assumed mileage is no evidence that the limit has been passed.
+    return usage.isMileageAssumed ? 'unknown' : 'expired';
+  }
+
+  return {
+    kind: coverage.kind,
+    isAssumed: coverage.isAssumed,
+    status: getState(),
+    term,
+    endTime: endDate.getTime(),
+    hasTimeLeft,
+    monthsLeft: Math.max(0, differenceInMonths(endDate, startOfDay(usage.now))),
+    milesLeft,
+  };
+}
+
+export function getWarrantyStatus(terms: WarrantyCoverage[], usage: WarrantyUsage): WarrantyStatus {
+  const { inServiceDate, mileage, isMileageAssumed, isFirstOwner } = usage;
+  const coverages = terms.map(coverage => getCoverageStatus(coverage, usage));
+  const repairCoverages = coverages.filter(({ kind }) => kind !== 'corrosion');
+  const primaryCoverage = repairCoverages.find(({ status }) => status === 'active') ?? null;
+  const isExpired = repairCoverages.length > 0 && repairCoverages.every(({ status }) => status === 'expired');
+  const inactiveState = isExpired ? 'expired' : 'unknown';
+
+  return { status: primaryCoverage ? 'active' : inactiveState, primaryCoverage, coverages, inServiceDate, mileage, isMileageAssumed, isFirstOwner };
+}
