@@ -10,5 +10,7 @@ export function useFuelCost(vin: string): FuelCost | null {
   const energyPrices = useSectionData(vin, 'costRates')?.energyPrices;
   const configuration = useFuelEconomy(vin)?.configuration ?? null;
   const inputs = useOwnershipInputs(vin, FUEL_FIELD_NAMES);
-  return energyPrices ? calculateFuelCost({ powertrain, configuration, energyPrices, inputs }) : null;
+  return energyPrices
+    ? calculateFuelCost({ powertrain, configuration, energyPrices, inputs })
+    : null;
 }

@@ -1,5 +1,9 @@
 import { getMarketValues } from '../utils/market/marketValues';
-import { adjustDepreciationRates, getAverageDepreciationPct, type ValueProjection } from '../utils/ownership/futureValue';
+import {
+  adjustDepreciationRates,
+  getAverageDepreciationPct,
+  type ValueProjection,
+} from '../utils/ownership/futureValue';
 import type { Payment } from '../utils/ownership/payment';
 import { DEFAULT_MILES_PER_YEAR, mapYears } from '../utils/ownership/projection';
 import { useOwnershipInputs } from './useOwnershipInputs';
@@ -18,7 +22,11 @@ export function useFutureValue(vin: string): FutureValue | null {
   const payment = usePayment(vin)?.payment;
   const costRates = useSectionData(vin, 'costRates');
   const market = useSectionData(vin, 'market');
-  const { depreciationPct, isCashPurchase, milesPerYear = DEFAULT_MILES_PER_YEAR } = useOwnershipInputs(vin, ['depreciationPct', 'isCashPurchase', 'milesPerYear']);
+  const {
+    depreciationPct,
+    isCashPurchase,
+    milesPerYear = DEFAULT_MILES_PER_YEAR,
+  } = useOwnershipInputs(vin, ['depreciationPct', 'isCashPurchase', 'milesPerYear']);
   if (!payment || !costRates) return null;
 
   const { price } = payment.input;

@@ -9,5 +9,7 @@ export function useMaintenanceProjection(vin: string): MaintenanceProjection | n
   const maintenance = useSectionData(vin, 'maintenance');
   const { mileage } = useMileage(vin);
   const { milesPerYear = DEFAULT_MILES_PER_YEAR } = useOwnershipInputs(vin, ['milesPerYear']);
-  return maintenance && mileage !== null ? projectMaintenance(maintenance, { mileage, milesPerYear }) : null;
+  return maintenance && mileage !== null
+    ? projectMaintenance(maintenance, { mileage, milesPerYear })
+    : null;
 }

@@ -1,4 +1,9 @@
-import { calculateOwnershipCost, listYearlyDepreciation, listYearlyInterest, type OwnershipCost } from '../utils/ownership/ownershipCost';
+import {
+  calculateOwnershipCost,
+  listYearlyDepreciation,
+  listYearlyInterest,
+  type OwnershipCost,
+} from '../utils/ownership/ownershipCost';
 import { mapYears } from '../utils/ownership/projection';
 import { useFuelCost } from './useFuelCost';
 import { useFutureValue } from './useFutureValue';
@@ -26,7 +31,10 @@ export function useOwnershipCost(vin: string): OwnershipCost | null {
     depreciation: futureValue && listYearlyDepreciation(futureValue.price, futureValue),
     insurance: monthlyPremiums?.map(premium => premium * 12) ?? null,
     fuel: repeatYearly(fuelCost.yearly?.total),
-    maintenance: repeatYearly(inputs.yearlyMaintenance) ?? maintenance?.years.map(({ total }) => total) ?? null,
+    maintenance:
+      repeatYearly(inputs.yearlyMaintenance) ??
+      maintenance?.years.map(({ total }) => total) ??
+      null,
     interest: hasNoLoan ? repeatYearly(0) : loanInterest,
   });
 }

@@ -9,7 +9,10 @@ import { useReportHeader } from './useReportHeader';
 type InputName = keyof OwnershipInputs;
 
 /** A null `value` restores the starting figure. */
-type InputSetter = <Name extends InputName>(name: Name, value: OwnershipInputs[Name] | null) => void;
+type InputSetter = <Name extends InputName>(
+  name: Name,
+  value: OwnershipInputs[Name] | null,
+) => void;
 
 function getEditKey(vin: string): string {
   return `${vin}/ownership`;
@@ -23,17 +26,25 @@ function filterInputs(inputs: OwnershipInputs, isKept: (name: string) => boolean
  * Reads the entered values among `names` of the `ownership` report input. Unlike `useReportInput`,
  * it re-renders the caller only when one of those values changes.
  */
-export function useOwnershipInputs<Name extends InputName>(vin: string, names: readonly Name[]): Pick<OwnershipInputs, Name> {
+export function useOwnershipInputs<Name extends InputName>(
+  vin: string,
+  names: readonly Name[],
+): Pick<OwnershipInputs, Name> {
   const { inputsOutbox } = useAccount();
 
   function selectInputs(inputs: OwnershipInputs | null | undefined): OwnershipInputs | null {
     return inputs ? filterInputs(inputs, key => names.some(name => name === key)) : null;
   }
 
-  const storedInputs = useReportHeader(vin, header => selectInputs(header.inputs.ownership) ?? {}).data;
+  const storedInputs = useReportHeader(
+    vin,
+    header => selectInputs(header.inputs.ownership) ?? {},
+  ).data;
   return useStore(
     inputsOutbox.store,
-    useShallow(edits => selectInputs(edits[getEditKey(vin)]?.patch.ownership) ?? storedInputs ?? {}),
+    useShallow(
+      edits => selectInputs(edits[getEditKey(vin)]?.patch.ownership) ?? storedInputs ?? {},
+    ),
   );
 }
 
@@ -47,7 +58,8 @@ export function useSetOwnershipInput(vin: string): InputSetter {
       inputsOutbox.store.getState()[getEditKey(vin)]?.patch.ownership ??
       queryClient.getQueryData<ReportHeader>(queryKeys.getHeaderKey(vin))?.inputs.ownership ??
       {};
-    const ownership = value === null ? filterInputs(inputs, key => key !== name) : { ...inputs, [name]: value };
+    const ownership =
+      value === null ? filterInputs(inputs, key => key !== name) : { ...inputs, [name]: value };
     inputsOutbox.addEdit(getEditKey(vin), { vin, patch: { ownership } });
   };
 }

@@ -18,6 +18,18 @@ export function useWarrantyStatus(vin: string): WarrantyStatus | null {
   if (!vehicle || !warranty || mileage === null) return null;
 
   const now = new Date();
-  const inServiceDate = resolveInServiceDate({ enteredDate, feedDate: warranty.inServiceDate, modelYear: vehicle.year, isNew, now });
-  return getWarrantyStatus(warranty.coverages, { inServiceDate, mileage, isMileageAssumed, isFirstOwner, now });
+  const inServiceDate = resolveInServiceDate({
+    enteredDate,
+    feedDate: warranty.inServiceDate,
+    modelYear: vehicle.year,
+    isNew,
+    now,
+  });
+  return getWarrantyStatus(warranty.coverages, {
+    inServiceDate,
+    mileage,
+    isMileageAssumed,
+    isFirstOwner,
+    now,
+  });
 }

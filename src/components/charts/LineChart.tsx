@@ -1,6 +1,6 @@
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, type Tone } from '../../constants/theme';
 import { type AxisProps, ChartAxes } from './ChartAxes';
 import { ChartFrame } from './ChartFrame';
@@ -53,6 +53,8 @@ interface LineChartProps extends AxisProps {
   series: LineSeries[];
   height?: number;
   isZeroBased?: boolean;
+  /** A shaded range of the x axis. */
+  highlight?: { startX: number; endX: number; tone: Tone };
 }
 
 /** One or more lines on shared axes. */
@@ -61,6 +63,7 @@ export function LineChart({
   series,
   height = 170,
   isZeroBased,
+  highlight,
   ...axisProps
 }: LineChartProps): ReactElement {
   const points = series.flatMap(oneSeries => oneSeries.points);
@@ -71,6 +74,16 @@ export function LineChart({
         return (
           <>
             <ChartAxes plot={plot} {...axisProps} />
+            {highlight && (
+              <Rect
+                x={plot.scaleX(highlight.startX)}
+                y={plot.top}
+                width={plot.scaleX(highlight.endX) - plot.scaleX(highlight.startX)}
+                height={plot.bottom - plot.top}
+                fill={colors[highlight.tone]}
+                fillOpacity={0.18}
+              />
+            )}
             {series.map(oneSeries => (
               <SeriesLine key={oneSeries.tone} plot={plot} {...oneSeries} />
             ))}

@@ -10,8 +10,8 @@ import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { ComplaintYearsChart } from './ComplaintYearsChart';
 import { NoComplaints } from './NoComplaints';
-import { Note } from './Note';
-import { TruncatedList } from './TruncatedList';
+import { Note } from '../Note';
+import { TruncatedList } from '../TruncatedList';
 
 const INITIAL_GROUP_COUNT = 6;
 

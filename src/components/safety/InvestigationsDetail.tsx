@@ -5,8 +5,8 @@ import { Card } from '../Card';
 import { SectionHeading } from '../SectionHeading';
 import { InvestigationCard } from './InvestigationCard';
 import { NoInvestigations } from './NoInvestigations';
-import { Note } from './Note';
-import { TruncatedList } from './TruncatedList';
+import { Note } from '../Note';
+import { TruncatedList } from '../TruncatedList';
 
 const INITIAL_INVESTIGATION_COUNT = 3;
 

@@ -5,7 +5,7 @@ import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
 import { Divider } from '../Divider';
 import { ChoiceChip } from './ChoiceChip';
-import { Note } from './Note';
+import { Note } from '../Note';
 import { OverallRating } from './OverallRating';
 import { StarRow } from './StarRow';
 

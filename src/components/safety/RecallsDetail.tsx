@@ -7,10 +7,10 @@ import { HorizontalScroll } from '../HorizontalScroll';
 import { SectionHeading } from '../SectionHeading';
 import { ChoiceChip } from './ChoiceChip';
 import { NoRecalls } from './NoRecalls';
-import { Note } from './Note';
+import { Note } from '../Note';
 import { RecallCard } from './RecallCard';
 import { RecallCheckButton } from './RecallCheckButton';
-import { TruncatedList } from './TruncatedList';
+import { TruncatedList } from '../TruncatedList';
 
 const INITIAL_RECALL_COUNT = 3;
 

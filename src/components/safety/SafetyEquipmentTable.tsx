@@ -4,7 +4,7 @@ import { Column } from '../Column';
 import { DecodeSourceNote } from '../decode/DecodeSourceNote';
 import { DetailTable } from '../DetailTable';
 import { SectionHeading } from '../SectionHeading';
-import { Note } from './Note';
+import { Note } from '../Note';
 
 const CATEGORY_LABELS: Record<Vehicle['safetyFeatures'][number]['category'], string> = {
   driverAssistance: 'Driver assistance',

@@ -12,7 +12,9 @@ export function formatDecimal(value: number): string {
 export function formatDuration(monthCount: number): string {
   const years = Math.floor(monthCount / 12);
   const months = monthCount % 12;
-  return [years > 0 && `${years} yr`, months > 0 && `${months} mo`].filter(Boolean).join(' ') || '<1 mo';
+  return (
+    [years > 0 && `${years} yr`, months > 0 && `${months} mo`].filter(Boolean).join(' ') || '<1 mo'
+  );
 }
 
 /** ["a", "b", "c"] → "a, b and c". Hermes has no `Intl.ListFormat`. */

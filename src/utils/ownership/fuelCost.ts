@@ -1,7 +1,20 @@
-import type { CostRates, EpaConfiguration, FuelGrade, OwnershipInputs, Vehicle } from '../../services/api/generated/schema';
+import type {
+  CostRates,
+  EpaConfiguration,
+  FuelGrade,
+  OwnershipInputs,
+  Vehicle,
+} from '../../services/api/generated/schema';
 import { DEFAULT_MILES_PER_YEAR } from './projection';
 
-export const FUEL_FIELD_NAMES = ['milesPerYear', 'fuelPrice', 'mpg', 'electricityPrice', 'kwhPer100Miles', 'electricSharePct'] as const;
+export const FUEL_FIELD_NAMES = [
+  'milesPerYear',
+  'fuelPrice',
+  'mpg',
+  'electricityPrice',
+  'kwhPer100Miles',
+  'electricSharePct',
+] as const;
 
 export type FuelFieldName = (typeof FUEL_FIELD_NAMES)[number];
 
@@ -34,7 +47,13 @@ interface FuelCostOptions {
 }
 
 const GRADES_BY_POWERTRAIN: Record<NonNullable<Vehicle['powertrain']>, FuelGrade> = {
-  gasoline: 'regular', hybrid: 'regular', plugInHybrid: 'regular', diesel: 'diesel', electric: 'electricity', fuelCell: 'hydrogen', other: 'other',
+  gasoline: 'regular',
+  hybrid: 'regular',
+  plugInHybrid: 'regular',
+  diesel: 'diesel',
+  electric: 'electricity',
+  fuelCell: 'hydrogen',
+  other: 'other',
 };
 
 function calculateYearlyCost(figures: FuelFigures): FuelCost['yearly'] {
@@ -55,17 +74,27 @@ function calculateYearlyCost(figures: FuelFigures): FuelCost['yearly'] {
   return { fuel, electricity, total: fuel + electricity };
 }
 
-export function calculateFuelCost({ powertrain, configuration, energyPrices, inputs }: FuelCostOptions): FuelCost {
+export function calculateFuelCost({
+  powertrain,
+  configuration,
+  energyPrices,
+  inputs,
+}: FuelCostOptions): FuelCost {
   const grade = configuration?.fuelGrade ?? GRADES_BY_POWERTRAIN[powertrain ?? 'gasoline'];
   const electric = configuration?.electric;
-  const isPlugInHybrid = grade !== 'electricity' && (Boolean(electric) || powertrain === 'plugInHybrid');
+  const isPlugInHybrid =
+    grade !== 'electricity' && (Boolean(electric) || powertrain === 'plugInHybrid');
   const defaults: FuelFigures = {
     milesPerYear: DEFAULT_MILES_PER_YEAR,
-    fuelPrice: grade === 'hydrogen' || grade === 'other' || grade === 'electricity' ? null : energyPrices[grade].price,
+    fuelPrice:
+      grade === 'hydrogen' || grade === 'other' || grade === 'electricity'
+        ? null
+        : energyPrices[grade].price,
     mpg: configuration?.mpgCombined ?? null,
     electricityPrice: energyPrices.electricity.price,
     kwhPer100Miles: electric?.kwhPer100Miles ?? null,
-    electricSharePct: grade === 'electricity' ? 100 : Math.round((electric?.electricShare ?? 0) * 100),
+    electricSharePct:
+      grade === 'electricity' ? 100 : Math.round((electric?.electricShare ?? 0) * 100),
   };
   const figures = { ...defaults, ...inputs };
   // A share entered for a plug-in configuration does not apply after another one is chosen.
@@ -77,5 +106,7 @@ export function calculateFuelCost({ powertrain, configuration, energyPrices, inp
 /** Returns the fields that this vehicle's fuel cost depends on. */
 export function listFuelFields({ grade, isPlugInHybrid }: FuelCost): readonly FuelFieldName[] {
   if (isPlugInHybrid) return FUEL_FIELD_NAMES;
-  return grade === 'electricity' ? ['milesPerYear', 'electricityPrice', 'kwhPer100Miles'] : ['milesPerYear', 'fuelPrice', 'mpg'];
+  return grade === 'electricity'
+    ? ['milesPerYear', 'electricityPrice', 'kwhPer100Miles']
+    : ['milesPerYear', 'fuelPrice', 'mpg'];
 }

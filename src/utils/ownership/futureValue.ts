@@ -1,6 +1,10 @@
 import { clamp } from '../math';
 import { getLoanBalance, type Payment } from './payment';
-import { DEFAULT_MILES_PER_YEAR, PROJECTION_MONTH_COUNT, PROJECTION_YEAR_COUNT } from './projection';
+import {
+  DEFAULT_MILES_PER_YEAR,
+  PROJECTION_MONTH_COUNT,
+  PROJECTION_YEAR_COUNT,
+} from './projection';
 
 /** An assumption: each 1,000 miles a year above the default adds 0.25 points to the yearly loss. */
 const RATE_PER_EXTRA_MILE = 0.0025 / 1000;
@@ -30,14 +34,23 @@ export interface ValueProjection {
 }
 
 export function getProjectedValue({ startValue, rates }: ValueProjection, month: number): number {
-  const value = rates.reduce((remainingValue, rate, yearIndex) => remainingValue * (1 - rate) ** clamp(month / 12 - yearIndex, 0, 1), startValue);
+  const value = rates.reduce(
+    (remainingValue, rate, yearIndex) =>
+      remainingValue * (1 - rate) ** clamp(month / 12 - yearIndex, 0, 1),
+    startValue,
+  );
   return Math.round(value);
 }
 
 /** Returns the projected months in which the loan exceeds the vehicle's value, or null if none. */
-export function findNegativeEquity(projection: ValueProjection, payment: Payment): MonthRange | null {
+export function findNegativeEquity(
+  projection: ValueProjection,
+  payment: Payment,
+): MonthRange | null {
   const months = Array.from({ length: PROJECTION_MONTH_COUNT + 1 }, (_, month) => month).filter(
     month => getLoanBalance(payment, month) > getProjectedValue(projection, month),
   );
-  return months.length > 0 ? { firstMonth: Math.min(...months), lastMonth: Math.max(...months) } : null;
+  return months.length > 0
+    ? { firstMonth: Math.min(...months), lastMonth: Math.max(...months) }
+    : null;
 }

@@ -20,14 +20,29 @@ interface InServiceDateOptions {
 type DateEntry = { value: string | null; error: null } | { value: null; error: string };
 
 /** For text whose separators are replaced by spaces. `yy` comes first, as `yyyy` also matches it. */
-const ENTRY_FORMATS = ['M d yy', 'M d yyyy', 'yyyy M d', 'MMMM d yyyy', 'M yy', 'M yyyy', 'MMMM yyyy', 'MMddyyyy'];
+const ENTRY_FORMATS = [
+  'M d yy',
+  'M d yyyy',
+  'yyyy M d',
+  'MMMM d yyyy',
+  'M yy',
+  'M yyyy',
+  'MMMM yyyy',
+  'MMddyyyy',
+];
 
 function formatIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
 /** Assumes today for a new vehicle, and January 1 of `modelYear` for a used one. */
-export function resolveInServiceDate({ enteredDate, feedDate, modelYear, isNew, now }: InServiceDateOptions): InServiceDate {
+export function resolveInServiceDate({
+  enteredDate,
+  feedDate,
+  modelYear,
+  isNew,
+  now,
+}: InServiceDateOptions): InServiceDate {
   const today = formatIsoDate(now);
   if (enteredDate !== null && enteredDate <= today) return { date: enteredDate, source: 'user' };
   if (feedDate !== null && feedDate <= today) return { date: feedDate, source: 'feed' };

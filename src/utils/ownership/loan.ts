@@ -32,7 +32,10 @@ export function buildAmortizationSchedule(loan: Loan): Installment[] {
   let balance = loan.principal;
   for (let month = 1; month <= loan.termMonths; month += 1) {
     const interest = roundToCents((balance * loan.aprPct) / 1200);
-    const principal = month === loan.termMonths ? balance : Math.min(balance, roundToCents(monthlyPayment - interest));
+    const principal =
+      month === loan.termMonths
+        ? balance
+        : Math.min(balance, roundToCents(monthlyPayment - interest));
     balance = roundToCents(balance - principal);
     schedule.push({ principal, interest, balance });
   }

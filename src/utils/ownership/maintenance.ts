@@ -34,7 +34,10 @@ function listDueMileages(service: MaintenanceService, { mileage, milesPerYear }:
   const timeLimitMiles = Math.round(((service.intervalMonths ?? Infinity) * milesPerYear) / 12);
   const interval = Math.min(service.intervalMiles, timeLimitMiles);
   // The service history is unknown, so a time limit counts from today.
-  const firstMileage = interval < service.intervalMiles ? mileage + interval : (Math.floor(mileage / interval) + 1) * interval;
+  const firstMileage =
+    interval < service.intervalMiles
+      ? mileage + interval
+      : (Math.floor(mileage / interval) + 1) * interval;
   const lastMileage = mileage + milesPerYear * PROJECTION_YEAR_COUNT;
 
   const dueMileages: number[] = [];
@@ -62,7 +65,11 @@ function listVisits({ services }: Maintenance, usage: Usage): ServiceVisit[] {
     .sort((first, second) => first.mileage - second.mileage);
 }
 
-function calculateRepairCost({ repairRates }: Maintenance, startMileage: number, endMileage: number): number {
+function calculateRepairCost(
+  { repairRates }: Maintenance,
+  startMileage: number,
+  endMileage: number,
+): number {
   const costs = repairRates.map(({ fromMileage, dollarsPerMile }, index) => {
     const toMileage = repairRates[index + 1]?.fromMileage ?? Infinity;
     const miles = Math.min(endMileage, toMileage) - Math.max(startMileage, fromMileage);
@@ -76,7 +83,9 @@ export function projectMaintenance(maintenance: Maintenance, usage: Usage): Main
   const years = mapYears(yearIndex => {
     const startMileage = usage.mileage + usage.milesPerYear * yearIndex;
     const endMileage = startMileage + usage.milesPerYear;
-    const yearVisits = visits.filter(({ mileage }) => mileage > startMileage && mileage <= endMileage);
+    const yearVisits = visits.filter(
+      ({ mileage }) => mileage > startMileage && mileage <= endMileage,
+    );
     const serviceCost = sumValues(yearVisits.map(({ cost }) => cost));
     const repairCost = calculateRepairCost(maintenance, startMileage, endMileage);
     return { serviceCost, repairCost, total: serviceCost + repairCost };

@@ -29,12 +29,21 @@ export function listYearlyDepreciation(price: number, projection: ValueProjectio
 
 /** Rounds the running total, so that the years add up to the loan's rounded interest. */
 export function listYearlyInterest({ schedule }: Payment): number[] {
-  const getInterestThrough = (yearCount: number): number => Math.round(sumValues(schedule.slice(0, yearCount * 12).map(({ interest }) => interest)));
+  const getInterestThrough = (yearCount: number): number =>
+    Math.round(sumValues(schedule.slice(0, yearCount * 12).map(({ interest }) => interest)));
   return mapYears(yearIndex => getInterestThrough(yearIndex + 1) - getInterestThrough(yearIndex));
 }
 
 export function calculateOwnershipCost(parts: YearlyCosts): OwnershipCost {
-  const yearlyTotals = mapYears(yearIndex => sumValues(COST_PARTS.flatMap(part => parts[part]?.[yearIndex] ?? [])));
+  const yearlyTotals = mapYears(yearIndex =>
+    sumValues(COST_PARTS.flatMap(part => parts[part]?.[yearIndex] ?? [])),
+  );
   const total = sumValues(yearlyTotals);
-  return { parts, missingParts: COST_PARTS.filter(part => parts[part] === null), yearlyTotals, total, monthlyAverage: total / PROJECTION_MONTH_COUNT };
+  return {
+    parts,
+    missingParts: COST_PARTS.filter(part => parts[part] === null),
+    yearlyTotals,
+    total,
+    monthlyAverage: total / PROJECTION_MONTH_COUNT,
+  };
 }

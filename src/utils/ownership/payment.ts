@@ -1,8 +1,21 @@
 import { sumValues } from '../math';
-import { buildAmortizationSchedule, calculateMonthlyPayment, type Installment, roundToCents } from './loan';
+import {
+  buildAmortizationSchedule,
+  calculateMonthlyPayment,
+  type Installment,
+  roundToCents,
+} from './loan';
 import { calculateTax, NO_TAX_LIMITS, type TaxLimits } from './tax';
 
-export const PAYMENT_FIELD_NAMES = ['price', 'down', 'tradeIn', 'aprPct', 'termMonths', 'taxPct', 'fees'] as const;
+export const PAYMENT_FIELD_NAMES = [
+  'price',
+  'down',
+  'tradeIn',
+  'aprPct',
+  'termMonths',
+  'taxPct',
+  'fees',
+] as const;
 
 export type PaymentFieldName = (typeof PAYMENT_FIELD_NAMES)[number];
 

@@ -1,6 +1,11 @@
 import type { CostRates, OwnershipInputs } from '../../services/api/generated/schema';
 import type { MarketValues } from '../market/marketValues';
-import { calculatePayment, type Payment, type PaymentFieldName, type PaymentInput } from './payment';
+import {
+  calculatePayment,
+  type Payment,
+  type PaymentFieldName,
+  type PaymentInput,
+} from './payment';
 import { getStateTaxLimits, getStateTaxPct, type TaxLimits } from './tax';
 
 export interface PaymentPlan {
@@ -23,7 +28,11 @@ interface PaymentPlanOptions {
   isNew: boolean;
 }
 
-function getPriceSource({ inputs, askingPrice, marketValues }: PaymentPlanOptions): PaymentPlan['priceSource'] {
+function getPriceSource({
+  inputs,
+  askingPrice,
+  marketValues,
+}: PaymentPlanOptions): PaymentPlan['priceSource'] {
   if (inputs.price !== undefined) return 'entered';
   return askingPrice === null ? (marketValues?.scope ?? null) : 'asking';
 }

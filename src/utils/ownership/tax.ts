@@ -34,13 +34,18 @@ export function getStateTaxPct(rule: TaxRule, price: number | null, isNew: boole
 
   const exception = rule.rateExceptions.find(
     ({ condition, minPrice, maxPrice }) =>
-      (condition === 'any' || condition === (isNew ? 'new' : 'used')) && price >= minPrice && price <= (maxPrice ?? Infinity),
+      (condition === 'any' || condition === (isNew ? 'new' : 'used')) &&
+      price >= minPrice &&
+      price <= (maxPrice ?? Infinity),
   );
   return (exception ?? rule).ratePct;
 }
 
 /** Describes `limits`, which must differ from `NO_TAX_LIMITS`. */
-export function describeTaxLimits(stateName: string, { maxTradeInCredit, maxTax }: TaxLimits): string {
+export function describeTaxLimits(
+  stateName: string,
+  { maxTradeInCredit, maxTax }: TaxLimits,
+): string {
   if (maxTax !== null) return `${stateName} caps the tax at ${formatDollars(maxTax)}.`;
   return maxTradeInCredit
     ? `${stateName} gives tax credit for only the first ${formatDollars(maxTradeInCredit)} of a trade-in.`

@@ -66,8 +66,17 @@ export function getWarrantyStatus(terms: WarrantyCoverage[], usage: WarrantyUsag
   const coverages = terms.map(coverage => getCoverageStatus(coverage, usage));
   const repairCoverages = coverages.filter(({ kind }) => kind !== 'corrosion');
   const primaryCoverage = repairCoverages.find(({ status }) => status === 'active') ?? null;
-  const isExpired = repairCoverages.length > 0 && repairCoverages.every(({ status }) => status === 'expired');
+  const isExpired =
+    repairCoverages.length > 0 && repairCoverages.every(({ status }) => status === 'expired');
   const inactiveState = isExpired ? 'expired' : 'unknown';
 
-  return { status: primaryCoverage ? 'active' : inactiveState, primaryCoverage, coverages, inServiceDate, mileage, isMileageAssumed, isFirstOwner };
+  return {
+    status: primaryCoverage ? 'active' : inactiveState,
+    primaryCoverage,
+    coverages,
+    inServiceDate,
+    mileage,
+    isMileageAssumed,
+    isFirstOwner,
+  };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, type TextProps } from '../Text';
+import { Text, type TextProps } from './Text';
 
 /** Muted text between cards, aligned with `SectionHeading`. */
 export function Note(textProps: TextProps): ReactElement {

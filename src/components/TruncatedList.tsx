@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Button } from '../Button';
+import { Button } from './Button';
 
 interface TruncatedListProps {
   /** The number of `children` that are mounted until the user asks for all. */
