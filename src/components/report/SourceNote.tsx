@@ -16,8 +16,12 @@ function describeCredit({ source, asOf }: SourceCredit): string {
   return `${source} · ${formatDate(asOf).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
-function describeParameters({ zip, mileage }: SectionParameters): string {
-  return joinDetails([`Computed for ZIP ${zip}`, mileage !== undefined && formatMiles(mileage)]);
+function describeParameters({ zip, mileage, isMileageAssumed }: SectionParameters): string {
+  return joinDetails([
+    `Computed for ZIP ${zip}`,
+    mileage !== undefined && formatMiles(mileage),
+    isMileageAssumed && 'typical mileage',
+  ]);
 }
 
 /** Names the source and date of the content above it. */

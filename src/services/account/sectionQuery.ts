@@ -6,6 +6,8 @@ import { queryKeys } from './queryKeys';
 export interface SectionParameters {
   zip?: string;
   mileage?: number;
+  /** Set on a cached section that reads the mileage and was requested without one. */
+  isMileageAssumed?: boolean;
 }
 
 /** A section with the parameters that it was computed for. */
@@ -35,11 +37,12 @@ export function getSectionQuery(
   currentParameters: SectionParameters,
 ): QueryDefinition<CachedSection> {
   const parameters = selectParameters(name, currentParameters);
+  const isMileageAssumed = name === 'market' && parameters.mileage === undefined;
   return {
     queryKey: queryKeys.getSectionKey(vin, name),
     queryFn: async () => ({
       name,
-      parameters,
+      parameters: { ...parameters, isMileageAssumed },
       section: await api.get(`/report/{vin}/${name}`, { path: { vin }, query: parameters }),
       fetchedAt: Date.now(),
     }),
