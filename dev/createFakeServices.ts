@@ -1,5 +1,6 @@
 import { deviceLinks } from '../src/services/links/deviceLinks';
 import type { Services } from '../src/services/Services';
+import { fakeStoreBilling } from './billing.fake';
 import { createFakeCamera } from './camera.fake';
 import { fakeDocuments } from './documents.fake';
 import { createFakeHaptics } from './haptics.fake';
@@ -21,5 +22,6 @@ export function createFakeServices(apiUrl: string): DevServices {
     links: createFakeLinks(deviceLinks),
     network: fakeNetwork,
     secureStorage: fakeSecureStorage,
+    storeBilling: fakeStoreBilling,
   };
 }

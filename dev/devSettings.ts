@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import type { BillingSettings } from './billing.fake';
 import type { CameraAccess } from '../src/services/camera/Camera';
 
-export interface DevSettings {
+export interface DevSettings extends BillingSettings {
   isOffline: boolean;
   cameraAccess: CameraAccess;
   isCameraFailing: boolean;
@@ -16,6 +17,10 @@ const DEFAULT_SETTINGS: DevSettings = {
   cameraAccess: 'granted',
   isCameraFailing: false,
   sectionFault: { section: 'recalls', mode: 'none' },
+  sandboxStore: 'appStore',
+  storeStatus: 'available',
+  purchaseOutcome: 'purchased',
+  sandboxPurchase: null,
 };
 
 /** The switches that the dev panel and the tests set and the fakes read. They survive a reload. */

@@ -5,7 +5,12 @@ import { DEV_API_URL } from './devApi';
 import { DevRoot } from './DevRoot';
 
 // A debug build uses the device, apart from the services that the dev panel controls.
-const { links, network } = createFakeServices(DEV_API_URL);
-const services: DevServices = { ...createDeviceServices(DEV_API_URL), links, network };
+const { links, network, storeBilling } = createFakeServices(DEV_API_URL);
+const services: DevServices = {
+  ...createDeviceServices(DEV_API_URL),
+  links,
+  network,
+  storeBilling,
+};
 
 registerRootComponent(() => <DevRoot services={services} />);

@@ -8,6 +8,7 @@ import type { Profile } from '../../src/services/api/generated/schema';
 import type { Services } from '../../src/services/Services';
 import { devApi } from '../devApi';
 import { type DevSettings, devSettings } from '../devSettings';
+import { BillingSwitches } from './BillingSwitches';
 import { ChoiceGroup, PanelGroup } from './PanelGroup';
 import { useDevStatus } from './useDevStatus';
 
@@ -44,6 +45,7 @@ export function AccountSwitches({ services }: AccountSwitchesProps): ReactElemen
         <Chip label="Reset quota" onPress={() => setQuota(0)} />
         <Chip label="Use all" onPress={() => setQuota(freeSearchLimit)} />
       </PanelGroup>
+      <BillingSwitches profile={profile} />
       <ChoiceGroup
         title="Section fault, for the next search"
         options={['none', 'failing', 'slow']}

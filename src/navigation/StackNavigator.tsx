@@ -2,10 +2,12 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { colors } from '../constants/theme';
+import { usePurchaseReconciliation } from '../hooks/useBilling';
 import { DecodeScreen } from '../screens/DecodeScreen';
 import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
 import { ModuleLayoutScreen } from '../screens/ModuleLayoutScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
@@ -21,6 +23,7 @@ const NAVIGATION_THEME: Theme = {
 };
 
 export function StackNavigator(): ReactElement {
+  usePurchaseReconciliation();
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -36,6 +39,11 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

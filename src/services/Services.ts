@@ -1,3 +1,4 @@
+import type { StoreBilling } from './billing/Billing';
 import type { Camera } from './camera/Camera';
 import type { Documents } from './documents/Documents';
 import type { Haptics } from './haptics/Haptics';
@@ -14,4 +15,5 @@ export interface Services {
   links: Links;
   network: Network;
   secureStorage: SecureStorage;
+  storeBilling: StoreBilling;
 }

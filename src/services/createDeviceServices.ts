@@ -1,3 +1,4 @@
+import deviceStoreBilling from './billing/specs/NativeStoreBilling';
 import { deviceCamera } from './camera/deviceCamera';
 import { deviceDocuments } from './documents/deviceDocuments';
 import { deviceHaptics } from './haptics/deviceHaptics';
@@ -15,5 +16,6 @@ export function createDeviceServices(apiUrl: string): Services {
     links: deviceLinks,
     network: createDeviceNetwork(),
     secureStorage: deviceSecureStorage,
+    storeBilling: deviceStoreBilling,
   };
 }

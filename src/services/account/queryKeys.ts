@@ -10,6 +10,7 @@ export const queryKeys = {
   savedReports: ['savedReports'],
   layout: ['layout'],
   reports: ['report'],
+  tiers: ['tiers'],
   getReportKey: (vin: string) => ['report', vin],
   getHeaderKey: (vin: string) => ['report', vin, 'header'],
   getSectionKey: (vin: string, name: SectionName) => ['report', vin, name],

@@ -40,6 +40,22 @@ const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
     title: `You can save up to ${API_LIMITS.SavedReportList.savedReports.maxItems} reports`,
     message: 'Delete one from Saved to make room.',
   },
+  subscriptionInUse: {
+    title: 'That plan is on another account',
+    message: "Sign in to the Lotlight account that has this phone's subscription.",
+  },
+  receiptInvalid: {
+    title: "We couldn't verify that purchase",
+    message: 'Tap Restore purchases, or ask the store for a refund.',
+  },
+  storeUnavailable: {
+    title: "The store isn't answering",
+    message: 'Your purchase is safe. Try again in a few minutes.',
+  },
+  storeNotConfigured: {
+    title: "We can't check this store yet",
+    message: 'Try again later, or ask the store for a refund.',
+  },
   vinNotDecoded: {
     title: "We couldn't identify this vehicle",
     message:

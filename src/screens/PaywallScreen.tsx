@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Button } from '../components/Button';
+import { Hero } from '../components/Hero';
+import { IconButton } from '../components/IconButton';
+import { CheckoutFooter } from '../components/paywall/CheckoutFooter';
+import { CurrentPlanCard } from '../components/paywall/CurrentPlanCard';
+import { PaywallIntroduction } from '../components/paywall/PaywallIntroduction';
+import { TierPicker } from '../components/paywall/TierPicker';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { ScreenScroll } from '../components/ScreenScroll';
+import { showToast } from '../components/toast';
+import { spacing } from '../constants/theme';
+import { useCheckout, useTiers } from '../hooks/useBilling';
+import { useProfile } from '../hooks/useProfile';
+import type { StackScreenProps } from '../navigation/routes';
+import { submitVinOnHome } from '../navigation/submitVinOnHome';
+import type { PaidTier } from '../services/api/generated/schema';
+
+/** In a shorter window, the illustration would push the prices out of view. */
+const MIN_HEIGHT_FOR_HERO = 720;
+
+export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
+  const { height } = useWindowDimensions();
+  const profile = useProfile().data;
+  const tiersQuery = useTiers();
+  const checkout = useCheckout();
+  const [chosenTierId, setChosenTierId] = useState<PaidTier>();
+  const tiers = tiersQuery.data ?? [];
+  const selectedTier = tiers.find(tier => tier.tierId === chosenTierId) ?? tiers[0];
+  const entitlement = profile?.entitlement;
+  const isSubscribed = Boolean(entitlement);
+
+  function continueAsSubscriber(): void {
+    const pendingVin = route.params?.pendingVin;
+    if (pendingVin) submitVinOnHome(pendingVin);
+    else navigation.goBack();
+  }
+
+  // Follows the profile rather than `checkout`, because a pending purchase completes on its own.
+  const wasSubscribed = useRef(isSubscribed);
+  const handleSubscribed = useEffectEvent(() => {
+    showToast({ message: 'Unlimited searches are on.' });
+    continueAsSubscriber();
+  });
+  useEffect(() => {
+    if (isSubscribed && !wasSubscribed.current) handleSubscribed();
+    wasSubscribed.current = isSubscribed;
+  }, [isSubscribed]);
+
+  const footer = isSubscribed ? (
+    <Button label="Continue" onPress={continueAsSubscriber} />
+  ) : (
+    <CheckoutFooter
+      checkout={checkout}
+      selectedTier={selectedTier}
+      isLoadingTiers={tiersQuery.isPending}
+      onReloadTiers={() => tiersQuery.refetch()}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <ScreenScroll contentContainerStyle={styles.content}>
+        <Row justify="space-between">
+          <IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />
+          {!isSubscribed && (
+            <Button
+              variant="plain"
+              label="Restore purchases"
+              disabled={checkout.isPending}
+              isLoading={checkout.isPending && checkout.variables === 'restore'}
+              onPress={() => checkout.mutate('restore')}
+            />
+          )}
+        </Row>
+        {height >= MIN_HEIGHT_FOR_HERO && <Hero shape="coupe" />}
+        {profile && <PaywallIntroduction profile={profile} />}
+        {entitlement ? (
+          <CurrentPlanCard entitlement={entitlement} />
+        ) : (
+          <TierPicker
+            tiersQuery={tiersQuery}
+            selectedTierId={selectedTier?.tierId}
+            disabled={checkout.isPending}
+            onSelect={setChosenTierId}
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: spacing.screen, paddingTop: 8 },
+});
