@@ -16,4 +16,5 @@ export const fakeDocuments: FakeDocuments = {
   lastRequest,
   printDocument: async document => lastRequest.setState({ ...document, action: 'print' }),
   exportPdf: async document => lastRequest.setState({ ...document, action: 'export' }),
+  deleteFiles: async () => lastRequest.setState(null),
 };

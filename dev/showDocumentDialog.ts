@@ -1,4 +1,5 @@
 import type { DocumentRequest } from './documents.fake';
+import { FONT_URLS } from './fontUrls';
 
 function createButton(label: string, onClick: () => void): HTMLButtonElement {
   return Object.assign(document.createElement('button'), { textContent: label, onclick: onClick });
@@ -11,9 +12,11 @@ export function showDocumentDialog({ action, fileName, html }: DocumentRequest):
   const frame = Object.assign(document.createElement('iframe'), { title: 'Document' });
   const printFrame = (): void => frame.contentWindow?.print();
 
-  // The document's relative font URLs resolve only on a phone. These later rules override them.
-  const fontRules = document.getElementById('expo-generated-fonts')?.outerHTML ?? '';
-  frame.srcdoc = html.replace('</head>', `${fontRules}</head>`);
+  // The document's relative font URLs resolve only on a phone.
+  frame.srcdoc = html.replace(
+    /src: url\(([\w-]+)\.ttf\)/g,
+    (_, family) => `src: url(${FONT_URLS[family]})`,
+  );
   if (action === 'print') frame.onload = () => frame.contentDocument?.fonts.ready.then(printFrame);
 
   dialog.onclose = () => dialog.remove();

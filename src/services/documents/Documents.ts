@@ -5,10 +5,12 @@ export interface PrintableDocument {
   html: string;
 }
 
-/** Both methods produce US Letter pages, and resolve when the user cancels. */
+/** Printing and exporting produce US Letter pages, and resolve when the user cancels. */
 export interface Documents {
   /** Opens the system's print dialog. */
   printDocument: (document: PrintableDocument) => Promise<void>;
   /** Opens the share sheet with `document` as a PDF. */
   exportPdf: (document: PrintableDocument) => Promise<void>;
+  /** Deletes the last PDF, which stays in the cache until the next one replaces it. */
+  deleteFiles: () => Promise<void>;
 }

@@ -20,12 +20,16 @@ const PDF_OPTIONS = {
   baseURL: 'file:///android_asset/fonts/',
 };
 
+async function deleteFiles(): Promise<void> {
+  if (await exists(OUTPUT_DIRECTORY)) await unlink(OUTPUT_DIRECTORY);
+}
+
 /**
- * Writes the PDF in place of the previous one and returns its URL. A file cannot be deleted right
+ * Replaces the previous PDF with a new one and returns its URL. A file cannot be deleted right
  * after use: on Android, printing and sharing resolve before the receiver has read it.
  */
 async function writePdf({ fileName, html }: PrintableDocument): Promise<string> {
-  if (await exists(OUTPUT_DIRECTORY)) await unlink(OUTPUT_DIRECTORY);
+  await deleteFiles();
   await mkdir(OUTPUT_DIRECTORY);
 
   const { filePath } = await generatePDF({ ...PDF_OPTIONS, html });
@@ -53,4 +57,5 @@ export const deviceDocuments: Documents = {
     const url = await writePdf(document);
     await Share.open({ url, type: 'application/pdf', failOnCancel: false });
   },
+  deleteFiles,
 };
