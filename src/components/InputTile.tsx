@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii } from '../constants/theme';
+import { colors, radii, type TextPreset } from '../constants/theme';
 import { cardSurface } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -15,10 +15,17 @@ interface InputTileProps {
   onPress: () => void;
   /** Marks a value that the user did not enter. */
   isAssumed?: boolean;
+  valuePreset?: TextPreset;
 }
 
 /** Shows an editable value. It shares the width of a `Row` with its siblings. */
-export function InputTile({ label, value, onPress, isAssumed }: InputTileProps): ReactElement {
+export function InputTile({
+  label,
+  value,
+  onPress,
+  isAssumed,
+  valuePreset = 'numeric',
+}: InputTileProps): ReactElement {
   const Icon = value === null ? Plus : Pencil;
   const spokenValue = `${value ?? 'not entered'}${isAssumed ? ', assumed' : ''}`;
 
@@ -29,7 +36,7 @@ export function InputTile({ label, value, onPress, isAssumed }: InputTileProps):
       </Text>
       <Row gap={4}>
         <Row wrap align="baseline" gap={6} rowGap={0} style={styles.value}>
-          <Text preset="numeric" color={value === null ? 'accent' : 'foreground'}>
+          <Text preset={valuePreset} color={value === null ? 'accent' : 'foreground'}>
             {value ?? 'Add'}
           </Text>
           {isAssumed && (

@@ -11,6 +11,7 @@ import { PaywallScreen } from '../screens/PaywallScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
+import { StickerScreen } from '../screens/StickerScreen';
 import type { StackRoutes } from './routes';
 import { navigationRef } from './submitVinOnHome';
 import { TabNavigator } from './TabNavigator';
@@ -39,6 +40,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
+        <Stack.Screen name="Sticker" component={StickerScreen} />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import Images from 'lucide-react-native/icons/images';
 import ListTree from 'lucide-react-native/icons/list-tree';
+import Printer from 'lucide-react-native/icons/printer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import type { DetailRoute } from '../../navigation/routes';
@@ -14,6 +15,7 @@ const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
   { route: 'Safety', icon: ShieldCheck },
   { route: 'Decode', icon: ListTree },
   { route: 'Listings', icon: Images },
+  { route: 'Sticker', icon: Printer },
 ];
 
 interface DetailChipsProps {

@@ -20,14 +20,19 @@ interface ReportTileProps {
   vin: string;
 }
 
-export function MileageTile({ vin }: ReportTileProps): ReactElement {
+interface MileageTileProps extends ReportTileProps {
+  /** Shows "Add" instead of the typical mileage, on a screen that does not use it. */
+  isAssumptionHidden?: boolean;
+}
+
+export function MileageTile({ vin, isAssumptionHidden }: MileageTileProps): ReactElement {
   const [mileage, setMileage] = useReportInput(vin, 'mileage');
   const typicalMileage = useTypicalMileage(vin);
   return (
     <NumberTile
       {...FIELDS.mileage}
       value={mileage}
-      assumedValue={typicalMileage}
+      assumedValue={isAssumptionHidden ? null : typicalMileage}
       onChange={setMileage}
     />
   );

@@ -19,6 +19,7 @@ import { investigationsModule } from '../safety/investigationsModule';
 import { recallsModule } from '../safety/recallsModule';
 import { safetyEquipmentModule } from '../safety/safetyEquipmentModule';
 import { safetyModule } from '../safety/safetyModule';
+import { windowStickerModule } from '../sticker/windowStickerModule';
 
 /** Every module by its key, in default order. Stored layouts hold these keys, so none is renamed. */
 export const MODULE_REGISTRY = {
@@ -43,6 +44,7 @@ export const MODULE_REGISTRY = {
   paint: paintModule,
   emissions: emissionsModule,
   vinBreakdown: vinBreakdownModule,
+  windowSticker: windowStickerModule,
 };
 
 export type ModuleKey = keyof typeof MODULE_REGISTRY;

@@ -17,7 +17,7 @@ export interface SessionState {
 }
 
 export function createSessionStore(
-  { apiUrl, secureStorage }: Services,
+  { apiUrl, documents, secureStorage }: Services,
   showError: (message: string) => void,
 ): StoreApi<SessionState> {
   return createStore<SessionState>((setState, getState) => {
@@ -65,6 +65,7 @@ export function createSessionStore(
         await Promise.all([
           secureStorage.deleteSession(),
           account?.storage.eraseAll(),
+          documents.deleteFiles(),
           Image.clearDiskCache(),
         ]);
       },
