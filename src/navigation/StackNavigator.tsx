@@ -8,6 +8,7 @@ import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
 import { ModuleLayoutScreen } from '../screens/ModuleLayoutScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { OwnershipScreen } from '../screens/OwnershipScreen';
 import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
@@ -39,6 +40,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Market" component={MarketScreen} />
         <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
+        <Stack.Screen name="Ownership" component={OwnershipScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
         <Stack.Screen name="Sticker" component={StickerScreen} />
         <Stack.Screen

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MarketList } from '../components/market/MarketList';
-import { ZipChip } from '../components/market/ZipChip';
+import { ZipChip } from '../components/ZipChip';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import type { StackScreenProps } from '../navigation/routes';
 

@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Printer from 'lucide-react-native/icons/printer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import type { DetailRoute } from '../../navigation/routes';
 import { Chip } from '../Chip';
@@ -13,6 +14,7 @@ import { HorizontalScroll } from '../HorizontalScroll';
 const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
   { route: 'Market', icon: ChartScatter },
   { route: 'Safety', icon: ShieldCheck },
+  { route: 'Ownership', icon: Wallet },
   { route: 'Decode', icon: ListTree },
   { route: 'Listings', icon: Images },
   { route: 'Sticker', icon: Printer },

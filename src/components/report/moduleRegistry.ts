@@ -12,6 +12,14 @@ import { localValueModule } from '../market/localValueModule';
 import { marketSummaryModule } from '../market/marketSummaryModule';
 import { nationalValueModule } from '../market/nationalValueModule';
 import { priceCheckModule } from '../market/priceCheckModule';
+import { depreciationModule } from '../ownership/depreciationModule';
+import { fuelCostModule } from '../ownership/fuelCostModule';
+import { insuranceModule } from '../ownership/insuranceModule';
+import { maintenanceModule } from '../ownership/maintenanceModule';
+import { ownershipCostModule } from '../ownership/ownershipCostModule';
+import { paymentModule } from '../ownership/paymentModule';
+import { taxesAndFeesModule } from '../ownership/taxesAndFeesModule';
+import { warrantyModule } from '../ownership/warrantyModule';
 import { paintModule } from '../paint/paintModule';
 import { complaintsModule } from '../safety/complaintsModule';
 import { crashTestsModule } from '../safety/crashTestsModule';
@@ -27,12 +35,20 @@ export const MODULE_REGISTRY = {
   localValue: localValueModule,
   recalls: recallsModule,
   safety: safetyModule,
+  ownershipCost: ownershipCostModule,
   comparables: comparablesModule,
   specifications: specificationsModule,
   fuelEconomy: fuelEconomyModule,
+  payment: paymentModule,
   complaints: complaintsModule,
   marketSummary: marketSummaryModule,
   nationalValue: nationalValueModule,
+  warranty: warrantyModule,
+  maintenance: maintenanceModule,
+  insurance: insuranceModule,
+  fuelCost: fuelCostModule,
+  depreciation: depreciationModule,
+  taxesAndFees: taxesAndFeesModule,
   mileageCheck: mileageCheckModule,
   listingHistory: listingHistoryModule,
   listingPhotos: listingPhotosModule,

@@ -80,3 +80,15 @@ export function getWarrantyStatus(terms: WarrantyCoverage[], usage: WarrantyUsag
     isFirstOwner,
   };
 }
+
+/** Returns the unused shares of the time and mileage limits, from 0 to 1. */
+export function getRemainingShares({ status, term, monthsLeft, milesLeft }: CoverageStatus): {
+  time: number;
+  miles: number;
+} {
+  if (status === 'expired') return { time: 0, miles: 0 };
+  return {
+    time: monthsLeft / term.months,
+    miles: milesLeft === null || term.miles === null ? 1 : milesLeft / term.miles,
+  };
+}

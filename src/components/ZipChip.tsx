@@ -1,8 +1,8 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
-import { useProfile } from '../../hooks/useProfile';
-import { Chip } from '../Chip';
-import { ZipSheet } from '../ZipSheet';
+import { useProfile } from '../hooks/useProfile';
+import { Chip } from './Chip';
+import { ZipSheet } from './ZipSheet';
 
 /** Shows the profile's ZIP code and opens the sheet that changes it. */
 export function ZipChip(): ReactElement {

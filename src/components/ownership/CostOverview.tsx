@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { usePayment } from '../../hooks/usePayment';
+import { useSectionData } from '../../hooks/useSections';
+import { formatDollars, formatOptional } from '../../utils/format';
+import { sumValues } from '../../utils/math';
+import { COST_PARTS, type OwnershipCost } from '../../utils/ownership/ownershipCost';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { Row } from '../Row';
+import { CostChart } from './CostChart';
+import { COST_PART_STYLES } from './costParts';
+import { Legend } from './Legend';
+import { OwnershipField } from './OwnershipField';
+
+interface CostOverviewProps {
+  vin: string;
+  cost: OwnershipCost;
+}
+
+/** The chart with each part's total, and a field for each figure that has no estimate. */
+export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
+  const needsPrice = usePayment(vin)?.defaults.price === null;
+  const needsInsurance = useSectionData(vin, 'insurance') === null;
+  const needsMaintenance = useSectionData(vin, 'maintenance') === null;
+
+  return (
+    <>
+      <Card>
+        <CostChart cost={cost} height={132} />
+        <Divider />
+        <Legend
+          items={COST_PARTS.map(part => ({
+            ...COST_PART_STYLES[part],
+            value:
+              formatOptional(cost.parts[part], amounts => formatDollars(sumValues(amounts))) ??
+              'Unknown',
+          }))}
+        />
+      </Card>
+      {needsPrice && (
+        <Row>
+          <OwnershipField vin={vin} name="price" hint="For depreciation and interest." />
+        </Row>
+      )}
+      {needsInsurance && (
+        <Row>
+          <OwnershipField vin={vin} name="monthlyPremium" hint="For insurance." />
+        </Row>
+      )}
+      {needsMaintenance && (
+        <Row>
+          <OwnershipField vin={vin} name="yearlyMaintenance" hint="For maintenance and repairs." />
+        </Row>
+      )}
+    </>
+  );
+}

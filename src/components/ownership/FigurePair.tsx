@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Column } from '../Column';
+import { Figure } from '../Figure';
+import { Row } from '../Row';
+import { Text } from '../Text';
+
+interface FigurePairProps {
+  label: string;
+  value: string;
+  suffix?: string;
+  sideLabel: string;
+  sideValue: string;
+}
+
+/** A leading figure with a smaller one at the trailing edge. */
+export function FigurePair({
+  sideLabel,
+  sideValue,
+  ...figureProps
+}: FigurePairProps): ReactElement {
+  return (
+    <Row justify="space-between" align="flex-start">
+      <Figure {...figureProps} />
+      <Column accessible align="flex-end" gap={2}>
+        <Text preset="overline" color="foregroundMuted">
+          {sideLabel}
+        </Text>
+        <Text preset="numeric">{sideValue}</Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import type { CostRates } from '../../services/api/generated/schema';
+import type { PaymentFieldName } from '../../utils/ownership/payment';
+import type { PaymentPlan } from '../../utils/ownership/paymentPlan';
+import { Note } from '../Note';
+import { Row } from '../Row';
+import { OwnershipField } from './OwnershipField';
+import { describeStartingTaxRate, PRICE_SOURCE_LABELS } from './paymentCopy';
+
+const FIELD_ROWS: PaymentFieldName[][] = [
+  ['price'],
+  ['down', 'tradeIn'],
+  ['aprPct', 'termMonths'],
+  ['taxPct', 'fees'],
+];
+
+interface PaymentFormProps {
+  vin: string;
+  plan: PaymentPlan;
+  costRates: CostRates;
+  onValidityChange: (name: PaymentFieldName, isValid: boolean) => void;
+}
+
+export function PaymentForm({
+  vin,
+  plan,
+  costRates,
+  onValidityChange,
+}: PaymentFormProps): ReactElement {
+  const defaultHints: Partial<Record<PaymentFieldName, string>> = {
+    price: plan.priceSource ? PRICE_SOURCE_LABELS[plan.priceSource] : undefined,
+    aprPct: 'Assumed',
+    termMonths: 'Assumed',
+    taxPct: costRates.stateName ?? 'National average',
+    fees: 'Not entered',
+  };
+
+  return (
+    <>
+      {FIELD_ROWS.map(names => (
+        <Row key={names.join()}>
+          {names.map(name => (
+            <OwnershipField
+              key={name}
+              vin={vin}
+              name={name}
+              defaultValue={plan.defaults[name]}
+              defaultHint={defaultHints[name]}
+              hint={defaultHints[name] && 'Your figure'}
+              onValidityChange={isValid => onValidityChange(name, isValid)}
+            />
+          ))}
+        </Row>
+      ))}
+      <Note preset="small">
+        {[
+          describeStartingTaxRate(costRates),
+          costRates.tax.note,
+          'Dealer, title and registration fees are yours to enter.',
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      </Note>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { Card } from '../Card';
+import { defineModule } from '../report/defineModule';
+import { FutureValueSummary } from './FutureValueSummary';
+
+export const depreciationModule = defineModule({
+  title: 'Future value',
+  icon: TrendingDown,
+  sections: ['costRates'],
+  Card: FutureValueSummary,
+  detailRoute: 'Ownership',
+});

@@ -1,0 +1,58 @@
+import type { Tone } from '../../constants/theme';
+import type { WarrantyKind } from '../../services/api/generated/schema';
+import {
+  formatCompact,
+  formatDate,
+  formatMiles,
+  formatOptional,
+  joinDetails,
+} from '../../utils/format';
+import { formatDuration, formatList } from '../../utils/ownership/formatOwnership';
+import type { CoverageStatus, WarrantyState, WarrantyStatus } from '../../utils/ownership/warranty';
+
+export const WARRANTY_KINDS: Record<WarrantyKind, { label: string; description: string }> = {
+  basic: { label: 'Basic', description: 'Defects in most parts, other than those that wear out.' },
+  powertrain: { label: 'Powertrain', description: 'The engine or motor, transmission and axles.' },
+  battery: { label: 'Hybrid or EV battery', description: 'The high-voltage battery.' },
+  corrosion: { label: 'Corrosion', description: 'Body panels that rust through.' },
+};
+
+export const WARRANTY_STATES: Record<WarrantyState, { label: string; tone: Tone }> = {
+  active: { label: 'Active', tone: 'success' },
+  expired: { label: 'Expired', tone: 'neutral' },
+  unknown: { label: 'Unknown', tone: 'warning' },
+};
+
+export function describeTerm({ term, isAssumed }: CoverageStatus): string {
+  return joinDetails([
+    `${formatDuration(term.months)} / ${formatOptional(term.miles, formatMiles) ?? 'unlimited mi'}`,
+    isAssumed && 'assumed',
+  ]);
+}
+
+export function describeRemainingCoverage({
+  status,
+  hasTimeLeft,
+  endTime,
+  monthsLeft,
+  milesLeft,
+}: CoverageStatus): string {
+  if (status === 'unknown') return 'Needs mileage';
+  if (!hasTimeLeft) return `Ended ${formatDate(endTime, 'monthAndYear')}`;
+  if (milesLeft === 0) return 'Over the mileage';
+  return `${formatDuration(monthsLeft)}${milesLeft === null ? '' : ` or ${formatCompact(milesLeft)} mi`}`;
+}
+
+export function describeWarrantyAssumptions({
+  inServiceDate,
+  isMileageAssumed,
+  mileage,
+}: WarrantyStatus): string | null {
+  const assumptions = [
+    ...(inServiceDate.source === 'assumed'
+      ? [`a first sale in ${formatDate(inServiceDate.date, 'monthAndYear')}`]
+      : []),
+    ...(isMileageAssumed ? [formatMiles(mileage)] : []),
+  ];
+  return assumptions.length > 0 ? `Assumes ${formatList(assumptions)}.` : null;
+}
