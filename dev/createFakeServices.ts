@@ -4,6 +4,7 @@ import { fakeStoreBilling } from './billing.fake';
 import { createFakeCamera } from './camera.fake';
 import { fakeDocuments } from './documents.fake';
 import { createFakeHaptics } from './haptics.fake';
+import { fakeIdentity } from './identity.fake';
 import { createFakeLinks, type FakeLinks } from './links.fake';
 import { fakeNetwork } from './network.fake';
 import { fakeSecureStorage } from './secureStorage.fake';
@@ -19,6 +20,7 @@ export function createFakeServices(apiUrl: string): DevServices {
     documents: fakeDocuments,
     camera: createFakeCamera(),
     haptics: createFakeHaptics(),
+    identity: fakeIdentity,
     links: createFakeLinks(deviceLinks),
     network: fakeNetwork,
     secureStorage: fakeSecureStorage,

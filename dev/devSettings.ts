@@ -8,6 +8,9 @@ export interface DevSettings extends BillingSettings {
   isOffline: boolean;
   cameraAccess: CameraAccess;
   isCameraFailing: boolean;
+  identityOutcome: 'succeed' | 'cancel' | 'fail';
+  /** The address that the Apple and Google buttons sign in with. */
+  identityEmail: string;
   /** The fault that the panel last set on the dev server. */
   sectionFault: { section: string; mode: 'none' | 'failing' | 'slow' };
 }
@@ -16,6 +19,8 @@ const DEFAULT_SETTINGS: DevSettings = {
   isOffline: false,
   cameraAccess: 'granted',
   isCameraFailing: false,
+  identityOutcome: 'succeed',
+  identityEmail: 'buyer@example.com',
   sectionFault: { section: 'recalls', mode: 'none' },
   sandboxStore: 'appStore',
   storeStatus: 'available',

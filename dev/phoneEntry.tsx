@@ -5,9 +5,10 @@ import { DEV_API_URL } from './devApi';
 import { DevRoot } from './DevRoot';
 
 // A debug build uses the device, apart from the services that the dev panel controls.
-const { links, network, storeBilling } = createFakeServices(DEV_API_URL);
+const { identity, links, network, storeBilling } = createFakeServices(DEV_API_URL);
 const services: DevServices = {
   ...createDeviceServices(DEV_API_URL),
+  identity,
   links,
   network,
   storeBilling,

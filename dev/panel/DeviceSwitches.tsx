@@ -26,6 +26,12 @@ export function DeviceSwitches(): ReactElement {
         value={settings.isCameraFailing ? 'failing' : 'working'}
         onChange={option => devSettings.setState({ isCameraFailing: option === 'failing' })}
       />
+      <ChoiceGroup
+        title="Apple and Google sign-in"
+        options={['succeed', 'cancel', 'fail']}
+        value={settings.identityOutcome}
+        onChange={identityOutcome => devSettings.setState({ identityOutcome })}
+      />
     </>
   );
 }

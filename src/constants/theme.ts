@@ -22,6 +22,12 @@ export const colors = {
   /** The paint of an illustration whose vehicle has no known color. */
   defaultPaint: '#7C8CA6',
   brandPaint: '#3B73D1',
+  /** Apple and Google prescribe the colors of their sign-in buttons. */
+  appleButton: '#FFFFFF',
+  onAppleButton: '#000000',
+  googleButton: '#131314',
+  googleButtonOutline: '#8E918F',
+  onGoogleButton: '#E3E3E3',
 } as const;
 
 /** The colors of printed documents. Each pairing keeps its contrast in grayscale. */

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { Dock } from './Dock';
@@ -21,6 +23,11 @@ export function TabNavigator(): ReactElement {
         name="Saved"
         component={SavedScreen}
         options={{ tabBarIcon: ({ color, size }) => <Bookmark color={color} size={size} /> }}
+      />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{ tabBarIcon: ({ color, size }) => <UserRound color={color} size={size} /> }}
       />
     </Tab.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SignOutButton } from '../components/account/SignOutButton';
 import { Column } from '../components/Column';
 import { ErrorState } from '../components/ErrorState';
 import { Logo } from '../components/Logo';
@@ -17,6 +18,7 @@ export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElemen
     <Screen>
       <Column fill align={error ? 'stretch' : 'center'} style={styles.content}>
         {error ? <ErrorState error={error} onRetry={onRetry} /> : <Logo size={88} />}
+        {error && <SignOutButton variant="plain" />}
       </Column>
     </Screen>
   );

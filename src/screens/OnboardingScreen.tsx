@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SignOutButton } from '../components/account/SignOutButton';
 import { WelcomeScreen } from '../components/signIn/WelcomeScreen';
 import { Text } from '../components/Text';
 import { ZipForm } from '../components/ZipForm';
@@ -14,6 +15,7 @@ export function OnboardingScreen(): ReactElement {
       <Text preset="small" color="foregroundMuted" align="center">
         You can change it any time. We never track your location.
       </Text>
+      <SignOutButton variant="plain" />
     </WelcomeScreen>
   );
 }

@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Column } from '../components/Column';
 import { ErrorBanner } from '../components/ErrorState';
+import { LegalLinks } from '../components/LegalLinks';
 import { CodeForm } from '../components/signIn/CodeForm';
+import { EmailDivider } from '../components/signIn/EmailDivider';
 import { EmailForm } from '../components/signIn/EmailForm';
+import { ProviderButtons } from '../components/signIn/ProviderButtons';
 import { WelcomeScreen } from '../components/signIn/WelcomeScreen';
 import { Text } from '../components/Text';
 import { colors } from '../constants/theme';
@@ -45,10 +49,15 @@ export function SignInScreen({ verification }: SignInScreenProps): ReactElement 
         <ActivityIndicator aria-label="Signing in" color={colors.accent} />
       )}
       <ErrorBanner error={verification.error} />
+      <ProviderButtons disabled={verification.isPending} onStart={verification.reset} />
+      <EmailDivider />
       <EmailForm initialEmail={form.email} onSent={email => changeStep(email, true)} />
-      <Text preset="small" color="foregroundMuted" align="center">
-        No password. We never share your data.
-      </Text>
+      <Column gap={0}>
+        <Text preset="small" color="foregroundMuted" align="center">
+          No password. We never share your data.
+        </Text>
+        <LegalLinks />
+      </Column>
     </WelcomeScreen>
   );
 }

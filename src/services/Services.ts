@@ -2,6 +2,7 @@ import type { StoreBilling } from './billing/Billing';
 import type { Camera } from './camera/Camera';
 import type { Documents } from './documents/Documents';
 import type { Haptics } from './haptics/Haptics';
+import type { Identity } from './identity/Identity';
 import type { Links } from './links/Links';
 import type { Network } from './network/Network';
 import type { SecureStorage } from './secureStorage/SecureStorage';
@@ -12,6 +13,7 @@ export interface Services {
   documents: Documents;
   camera: Camera;
   haptics: Haptics;
+  identity: Identity;
   links: Links;
   network: Network;
   secureStorage: SecureStorage;

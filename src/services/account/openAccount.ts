@@ -17,6 +17,9 @@ export interface Account {
   inputsOutbox: Outbox<InputEdit>;
   layoutOutbox: Outbox<ModuleLayout>;
   deletionsOutbox: Outbox<Deletion>;
+  /** Sends the edits of every outbox now. Those that fail stay queued. */
+  sendAllEdits: () => Promise<unknown>;
+  hasUnsentEdits: () => boolean;
   syncReports: ReportSync['syncReports'];
   /** Stops background work and releases memory. Stored data is kept. */
   close: () => void;
@@ -62,6 +65,9 @@ export async function openAccount(
     queryClient,
     storage,
     ...outboxes,
+    sendAllEdits: () => Promise.all(Object.values(outboxes).map(outbox => outbox.sendEdits())),
+    hasUnsentEdits: () =>
+      Object.values(outboxes).some(outbox => Object.keys(outbox.store.getState()).length > 0),
     syncReports: reportSync.syncReports,
     close() {
       for (const outbox of Object.values(outboxes)) outbox.close();

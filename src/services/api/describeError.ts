@@ -11,6 +11,11 @@ const DEFAULT_DESCRIPTION: ErrorDescription = {
   message: 'Please try again in a moment.',
 };
 
+export const SIGN_IN_FAILURE: ErrorDescription = {
+  title: "We couldn't sign you in",
+  message: 'Try again, or sign in by email.',
+};
+
 const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
   offline: { title: "You're offline", message: 'Connect to the internet and try again.' },
   timeout: { title: 'That took too long', message: 'Check your connection and try again.' },
@@ -31,6 +36,12 @@ const DESCRIPTIONS: Partial<Record<ApiErrorCode, ErrorDescription>> = {
   tooManyAttempts: {
     title: 'Too many wrong codes',
     message: 'Open the link in the email instead.',
+  },
+  identityRejected: SIGN_IN_FAILURE,
+  providerDisabled: { title: "That sign-in isn't available", message: 'Sign in by email instead.' },
+  providerUnavailable: {
+    title: "That sign-in isn't responding",
+    message: 'Try again in a moment, or sign in by email.',
   },
   zipNotAssigned: {
     title: "We can't find that ZIP code",
