@@ -27,6 +27,8 @@ test.each([
   ['TRUSTED_PROXIES', ''],
   ['TLS_KEY_PATH', 'key.pem'],
   ['SMTP_USERNAME', 'lotlight'],
+  ['APP_STORE_APP_ID', '123456789'],
+  ['GOOGLE_PLAY_KEY_PATH', 'key.json'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => parseConfiguration({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(name);
 });

@@ -6,6 +6,8 @@ import { listSchema, parseSettings } from '../../configuration.ts';
 /** Per request. An Apple sign-in makes two in a row, within the app's 15 s timeout. */
 export const PROVIDER_TIMEOUT_MS = 4000;
 
+export const GOOGLE_JWKS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+
 export interface GoogleSettings {
   jwksUrl: string;
   clientIds: string[];
@@ -70,7 +72,7 @@ export function readIdentitySettings(environment: NodeJS.ProcessEnv): IdentitySe
   const settings = parseSettings(environmentSchema, environment);
   const clientIds = settings.GOOGLE_CLIENT_IDS;
   return {
-    google: clientIds && { jwksUrl: 'https://www.googleapis.com/oauth2/v3/certs', clientIds },
+    google: clientIds && { jwksUrl: GOOGLE_JWKS_URL, clientIds },
     apple: readAppleSettings(settings),
     appleTeamId: settings.APPLE_TEAM_ID,
     androidCertificateFingerprints: settings.ANDROID_CERTIFICATE_FINGERPRINTS,
