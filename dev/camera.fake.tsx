@@ -1,18 +1,17 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { showToast } from '../src/components/toast';
 import type { Camera, CameraAccess, CameraPreviewProps } from '../src/services/camera/Camera';
 import { devSettings } from './devSettings';
 
-/** Starts or fails as `devSettings.isCameraFailing` says. Tests fire `frame` events on its view. */
-export function FakeCameraPreview({ onStarted, onError }: CameraPreviewProps): ReactElement {
+/** Starts or fails as `devSettings.isCameraFailing` says. Tests call its `onFrame` prop. */
+export function FakeCameraPreview({ onStarted, onError }: CameraPreviewProps): null {
   const isFailing = useStore(devSettings, settings => settings.isCameraFailing);
   const reportStatus = useEffectEvent(() =>
     isFailing ? onError() : onStarted({ hasTorch: true, maxZoom: 8 }),
   );
   useEffect(() => reportStatus(), [isFailing]);
-  return <View testID="camera-preview" />;
+  return null;
 }
 
 /** Stands in for the system prompt, which the next change of `cameraAccess` answers. */

@@ -25,7 +25,9 @@ export const SAMPLE_LABELS: SampleLabel[] = [
 /** Returns an SVG image of a label with the barcode above its printed VIN. */
 export async function drawLabel({ format, vin, payload }: SampleLabel): Promise<Blob> {
   const { svg } = await writeBarcode(payload, { format });
-  const barcodeUrl = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  // Without a viewBox, the barcode is stretched to the shape of its <image>.
+  const scalableSvg = svg.replace(/width="(\d+)" height="(\d+)"/, 'viewBox="0 0 $1 $2"');
+  const barcodeUrl = `data:image/svg+xml,${encodeURIComponent(scalableSvg)}`;
   const label = `<svg xmlns="http://www.w3.org/2000/svg" width="1800" height="600">
     <rect width="1800" height="600" rx="30" fill="white"/>
     <image x="60" y="50" width="1680" height="380" href="${barcodeUrl}"/>

@@ -39,7 +39,7 @@ const NOTICES = {
     icon: TriangleAlert,
     tone: 'warning',
     title: "The camera isn't responding",
-    message: 'Another app may be using it. Close that app and try again.',
+    message: 'Try it again, or type the 17 characters from the label.',
   },
 } as const;
 

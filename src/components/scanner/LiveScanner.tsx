@@ -15,6 +15,15 @@ import { ScannerHeader } from './ScannerHeader';
 import { Viewfinder } from './Viewfinder';
 import { ZoomControl } from './ZoomControl';
 
+const SCANNING_HINT = {
+  title: 'Point at the barcode',
+  message: "Look on the driver's door jamb. The printed VIN under the windshield works too.",
+};
+const INTERRUPTED_HINT = {
+  title: 'The camera is busy',
+  message: 'End your video call or close the app that is using it, and scanning will continue.',
+};
+
 interface LiveScannerProps {
   onError: () => void;
 }
@@ -24,6 +33,7 @@ export function LiveScanner({ onError }: LiveScannerProps): ReactElement {
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused;
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(1);
   const [confirmScan] = useState(createScanConfirmer);
@@ -49,6 +59,7 @@ export function LiveScanner({ onError }: LiveScannerProps): ReactElement {
     setZoom(level);
   }
 
+  const hint = isInterrupted ? INTERRUPTED_HINT : SCANNING_HINT;
   const torchButton = capabilities?.hasTorch && (
     <IconButton
       icon={Flashlight}
@@ -66,15 +77,16 @@ export function LiveScanner({ onError }: LiveScannerProps): ReactElement {
         zoom={zoom}
         onStarted={setCapabilities}
         onFrame={handleFrame}
+        onInterruptionChange={setIsInterrupted}
         onError={onError}
       />
       <Viewfinder header={<ScannerHeader action={torchButton} />}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.hint}>
           <Text preset="sectionTitle" align="center">
-            Point at the barcode
+            {hint.title}
           </Text>
           <Text color="foregroundMuted" align="center" style={styles.hintMessage}>
-            Look on the driver's door jamb. The printed VIN under the windshield works too.
+            {hint.message}
           </Text>
         </ScrollView>
         <ZoomControl zoom={zoom} maxZoom={capabilities?.maxZoom ?? 1} onChange={changeZoom} />

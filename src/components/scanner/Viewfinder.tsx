@@ -30,7 +30,7 @@ export function Viewfinder({ header, children }: ViewfinderProps): ReactElement 
         <View style={styles.frame} />
       </View>
       <View
-        style={[styles.scrim, styles.lowerArea, { paddingBottom: insets.bottom + spacing.screen }]}
+        style={[styles.scrim, styles.lowerArea, { paddingBottom: insets.bottom + spacing.gap }]}
       >
         {children}
       </View>

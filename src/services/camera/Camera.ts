@@ -18,6 +18,8 @@ export interface CameraPreviewProps {
   zoom: number;
   onStarted: (capabilities: CameraCapabilities) => void;
   onFrame: FrameListener;
+  /** Another app or the system holds the camera. The session resumes by itself afterward. */
+  onInterruptionChange: (isInterrupted: boolean) => void;
   onError: () => void;
 }
 

@@ -11,6 +11,7 @@ export function DeviceCameraPreview({
   zoom,
   onStarted,
   onFrame,
+  onInterruptionChange,
   onError,
 }: CameraPreviewProps): ReactElement | null {
   const device = useCameraDevice('back');
@@ -44,9 +45,12 @@ export function DeviceCameraPreview({
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       onStarted={() => {
         setHasStarted(true);
+        onInterruptionChange(false);
         onStarted({ hasTorch: device.hasTorch, maxZoom: device.maxZoom });
       }}
       onStopped={() => setHasStarted(false)}
+      onInterruptionStarted={() => onInterruptionChange(true)}
+      onInterruptionEnded={() => onInterruptionChange(false)}
       onError={onError}
     />
   );

@@ -38,6 +38,8 @@ async function recognizeImageText(image: Image): Promise<string> {
 export async function recognizeStillText(photoOutput: CameraPhotoOutput): Promise<string> {
   const photo = await photoOutput.capturePhoto({ flashMode: 'off', enableShutterSound: false }, {});
   const image = await disposeAfter(photo, () => photo.toImageAsync());
-  const uprightImage = await disposeAfter(image, redrawUpright);
-  return disposeAfter(uprightImage, recognizeImageText);
+  // On Android a resize to the same size shares its source's bitmap, so `image` has to outlive it.
+  return disposeAfter(image, async () =>
+    disposeAfter(await redrawUpright(image), recognizeImageText),
+  );
 }

@@ -37,7 +37,7 @@ function splitBarcodeFields(payload: string): string[] {
   if (vinField) return [vinField];
   // Other elements of a registration or a driver's license can be 17 characters long.
   if (AAMVA_HEADER.test(payload)) return [];
-  return splitTokens(payload.replace(/%[0-9A-F]{2}/g, ' '));
+  return splitTokens(payload.replace(/%[0-9A-F]{2}/g, ' ').replace(VIN_LABEL, ' '));
 }
 
 /** Returns the fields of `payload` that have a VIN's format, whatever their check digit. */
