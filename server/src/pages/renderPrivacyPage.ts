@@ -42,9 +42,9 @@ export function renderPrivacyPage(operator: Operator): Page {
       <h2>Your choices</h2>
       <p>
         Choose Delete my data in the app's Account tab, or
-        <a href="/delete-account">delete your account here</a>. It leaves our database at once, and
-        we keep nothing there to recognize you by. An earlier backup holds it until that backup is
-        replaced.
+        <a href="/delete-account">delete your account here</a>. Your data leaves our database at
+        once. Cached market values and a subscription's status remain, with no link to you. An
+        earlier backup holds your data until that backup is replaced.
       </p>
       <p>For a copy of your data, or with any question, write to ${renderContactLink(operator)}.</p>
     `,
