@@ -1,3 +1,4 @@
+import { API_URL } from './support/addresses';
 import type { AppDriver } from './support/AppDriver';
 import { editOffline } from './support/editOffline';
 import { expect, SAMPLE_VINS, test } from './support/test';
@@ -48,6 +49,29 @@ test("deletion leaves no id, email or VIN in the device's storage", async ({ app
 
   const storedText = await readStorage();
   expect([id, app.email, SAMPLE_VINS.accord].filter(text => storedText.includes(text))).toEqual([]);
+});
+
+test('the web form deletes an account through its emailed link', async ({ app, page }) => {
+  await app.signIn();
+  await page.goto(`${API_URL}/delete-account`);
+
+  await app.getField('The email address of your account').fill(app.email);
+  await app.getButton('Email me a link').click();
+  await expect.poll(async () => (await app.readLatestEmail()).link).toContain('/delete-account/');
+  await page.goto((await app.readLatestEmail()).link);
+  await app.getButton('Delete everything').click();
+
+  await expect(app.getText('Your data is deleted')).toBeVisible();
+  await expect(app.callApi('GET', '/profile')).rejects.toThrow('401');
+});
+
+test('the email field stays in view when the viewport shortens', async ({ app, page }) => {
+  await page.goto('/');
+  await app.getField('Email').click();
+
+  await page.setViewportSize({ width: 390, height: 400 });
+
+  await expect(app.getField('Email')).toBeInViewport({ ratio: 1 });
 });
 
 for (const providerName of ['Apple', 'Google']) {

@@ -1,5 +1,4 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { showToast } from '../components/toast';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { ApiError } from '../services/api/ApiError';
@@ -24,14 +23,19 @@ async function requestSession(
   return body && api.post('/auth/google', { body });
 }
 
-export function useProviderSignIn(): UseMutationResult<void, Error, IdentityProvider> {
+export function useProviderSignIn(): UseMutationResult<
+  'signedIn' | 'canceled',
+  Error,
+  IdentityProvider
+> {
   const services = useServices();
   const { startSession } = useSession();
   return useMutation({
     async mutationFn(provider) {
       const session = await requestSession(services, provider);
-      if (session) await startSession(session);
-      else showToast({ message: 'Sign-in canceled.' });
+      if (!session) return 'canceled';
+      await startSession(session);
+      return 'signedIn';
     },
   });
 }

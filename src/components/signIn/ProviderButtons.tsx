@@ -6,6 +6,7 @@ import { SIGN_IN_FAILURE } from '../../services/api/describeError';
 import type { IdentityProvider } from '../../services/identity/Identity';
 import { Banner } from '../Banner';
 import { ErrorBanner } from '../ErrorState';
+import { Text } from '../Text';
 import { ProviderButton } from './ProviderButton';
 
 const PROVIDERS: IdentityProvider[] = ['apple', 'google'];
@@ -16,7 +17,8 @@ interface ProviderButtonsProps {
 }
 
 export function ProviderButtons({ disabled, onStart }: ProviderButtonsProps): ReactElement {
-  const { error, isPending, variables: selectedProvider, mutate: signIn } = useProviderSignIn();
+  const signIn = useProviderSignIn();
+  const { error, isPending } = signIn;
   const isNativeError = error !== null && !(error instanceof ApiError);
   return (
     <>
@@ -24,14 +26,25 @@ export function ProviderButtons({ disabled, onStart }: ProviderButtonsProps): Re
         <ProviderButton
           key={provider}
           provider={provider}
-          isLoading={isPending && provider === selectedProvider}
+          isLoading={isPending && provider === signIn.variables}
           disabled={disabled || isPending}
           onPress={() => {
             onStart();
-            signIn(provider);
+            signIn.mutate(provider);
           }}
         />
       ))}
+      {signIn.data === 'canceled' && (
+        <Text
+          role="status"
+          aria-live="polite"
+          preset="small"
+          color="foregroundMuted"
+          align="center"
+        >
+          Sign-in canceled.
+        </Text>
+      )}
       {isNativeError ? (
         <Banner icon={CircleAlert} tone="error" {...SIGN_IN_FAILURE} />
       ) : (

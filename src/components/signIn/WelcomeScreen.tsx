@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
 import { Column } from '../Column';
 import { Hero } from '../Hero';
 import { Logo } from '../Logo';
@@ -23,9 +23,18 @@ export function WelcomeScreen({
   message,
   children,
 }: WelcomeScreenProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const previousHeight = useRef(0);
+
+  // The form is last, so the keyboard would hide it when it shortens the viewport.
+  function revealForm({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < previousHeight.current) scrollRef.current?.scrollToEnd();
+    previousHeight.current = layout.height;
+  }
+
   return (
     <Screen>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef} onLayout={revealForm}>
         <Row style={styles.wordmark}>
           <Logo size={36} />
           <Text preset="sectionTitle">Lotlight</Text>
