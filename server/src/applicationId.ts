@@ -1,0 +1,2 @@
+/** The iOS bundle ID and the Android application ID. */
+export const APPLICATION_ID = 'com.lotlight.app';
