@@ -19,8 +19,13 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  // Jest has no XMLHttpRequest, so axios reaches the stub API through Node's HTTP client.
-  moduleNameMapper: { '^axios$': require.resolve('axios') },
+  moduleNameMapper: {
+    // Jest has no XMLHttpRequest, so axios reaches the stub API through Node's HTTP client.
+    '^axios$': require.resolve('axios'),
+    // Metro bundles the source. In the compiled copy, Babel does not recognize the worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // The first render of a cold run includes transforming React Native's lazily loaded modules.
