@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { generateKeyPair, type JWTPayload, SignJWT } from 'jose';
+import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
 import type { PlaySubscription } from '../../src/billing/googlePlayApi.ts';
 import type { GooglePlaySettings } from '../../src/billing/googlePlayClient.ts';
 import { APPLICATION_ID } from '../../src/billing/products.ts';
@@ -29,8 +29,10 @@ export async function startLocalGooglePlay(): Promise<LocalGooglePlay> {
   const subscriptions: LocalGooglePlay['subscriptions'] = new Map();
   const faults: LocalGooglePlay['faults'] = new Map();
   const { publicKey, privateKey } = await generateKeyPair('RS256');
+  const keys = [await exportJWK(publicKey)];
 
   const app = express();
+  app.get('/jwks', (_request, response) => response.json({ keys }));
   app.use((request, response, next) => {
     const fault = faults.get(request.method);
     if (request.headers.authorization !== `Bearer ${ACCESS_TOKEN}`) response.sendStatus(401);
@@ -51,15 +53,16 @@ export async function startLocalGooglePlay(): Promise<LocalGooglePlay> {
   );
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
+  const apiUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   return {
     settings: {
-      apiUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      apiUrl,
       getAccessToken: async () => ACCESS_TOKEN,
       push: {
         audience: PUSH_AUDIENCE,
         serviceAccountEmail: PUSH_ACCOUNT,
-        getSigningKey: () => publicKey,
+        jwksUrl: `${apiUrl}/jwks`,
       },
     },
     subscriptions,
@@ -81,6 +84,7 @@ export async function startLocalGooglePlay(): Promise<LocalGooglePlay> {
       new SignJWT({
         iss: 'https://accounts.google.com',
         aud: PUSH_AUDIENCE,
+        sub: 'local-push-account',
         email: PUSH_ACCOUNT,
         email_verified: true,
         ...claims,

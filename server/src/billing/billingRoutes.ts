@@ -46,7 +46,7 @@ const receiveGooglePlayNotification = definePublicRoute({
     body: z.object({ message: z.object({ data: z.base64() }) }),
   },
   response: z.void(),
-  problems: ['unauthenticated', ...STORE_PROBLEMS],
+  problems: ['identityRejected', 'providerUnavailable', ...STORE_PROBLEMS],
   handle: ({ headers: { authorization }, body }, { billing }) =>
     billing.applyNotification('googlePlay', { payload: body.message.data, authorization }),
 });

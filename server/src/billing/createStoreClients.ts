@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { JWT } from 'google-auth-library';
-import { createRemoteJWKSet } from 'jose';
+import { GOOGLE_JWKS_URL } from '../auth/providers/identitySettings.ts';
 import { getSystemTime } from '../clock.ts';
 import type { Configuration } from '../configuration.ts';
 import { createAppStoreClient } from './appStoreClient.ts';
@@ -9,12 +9,13 @@ import type { StoreClient, StoreClients } from './storeClient.ts';
 
 const PLAY_API_URL = 'https://androidpublisher.googleapis.com';
 const PLAY_API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+
+type StoreConfiguration = Pick<Configuration, 'PUBLIC_URL'> & Partial<Configuration>;
 
 function configureAppStore({
   APP_STORE_APP_ID: appAppleId,
   APP_STORE_ROOT_CERTIFICATE_PATHS: certificatePaths,
-}: Configuration): StoreClient | undefined {
+}: StoreConfiguration): StoreClient | undefined {
   if (!appAppleId || !certificatePaths) return undefined;
   const rootCertificates = certificatePaths.map(path => readFileSync(path));
   return createAppStoreClient({ appAppleId, rootCertificates, enableOnlineChecks: true });
@@ -24,7 +25,7 @@ function configureGooglePlay({
   GOOGLE_PLAY_KEY_PATH: keyPath,
   GOOGLE_PLAY_PUSH_ACCOUNT: serviceAccountEmail,
   PUBLIC_URL: publicUrl,
-}: Configuration): StoreClient | undefined {
+}: StoreConfiguration): StoreClient | undefined {
   if (!keyPath || !serviceAccountEmail) return undefined;
   // Unlike GoogleAuth, JWT uses only the given key and never looks for default credentials.
   const serviceAccount = new JWT({ scopes: PLAY_API_SCOPE });
@@ -39,13 +40,13 @@ function configureGooglePlay({
   const push = {
     audience: `${publicUrl}/notifications/google-play`,
     serviceAccountEmail,
-    getSigningKey: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
+    jwksUrl: GOOGLE_JWKS_URL,
   };
   return createGooglePlayClient({ apiUrl: PLAY_API_URL, getAccessToken, push }, getSystemTime);
 }
 
 /** Reads the key and certificate files at once, so that a wrong path stops start-up. */
-export function createStoreClients(configuration: Configuration): StoreClients {
+export function createStoreClients(configuration: StoreConfiguration): StoreClients {
   return {
     appStore: configureAppStore(configuration),
     googlePlay: configureGooglePlay(configuration),

@@ -1,16 +1,14 @@
+import { createGoogleVerifier } from '../auth/providers/googleProvider.ts';
 import type { Clock } from '../clock.ts';
 import { ProblemError } from '../http/problems.ts';
+import { extractPurchaseToken } from './extractPurchaseToken.ts';
 import { createGooglePlayApi, type GooglePlayApiSettings } from './googlePlayApi.ts';
-import {
-  authenticatePush,
-  extractPurchaseToken,
-  type PushSettings,
-} from './googlePlayNotification.ts';
 import { requireProductTier } from './products.ts';
 import { hashSubscriptionId, type StoreClient, type SubscriptionSnapshot } from './storeClient.ts';
 
 export interface GooglePlaySettings extends GooglePlayApiSettings {
-  push: PushSettings;
+  /** The Pub/Sub push subscription authenticates with a Google identity token. */
+  push: { jwksUrl: string; audience: string; serviceAccountEmail: string };
 }
 
 /** A canceled subscription runs to the end of its paid period. */
@@ -22,6 +20,16 @@ const ENTITLED_STATES = [
 
 export function createGooglePlayClient(settings: GooglePlaySettings, clock: Clock): StoreClient {
   const api = createGooglePlayApi(settings);
+  const { jwksUrl, audience, serviceAccountEmail } = settings.push;
+  const verifyPushToken = createGoogleVerifier({ jwksUrl, clientIds: [audience] }, clock);
+
+  async function authenticatePush(authorization: string): Promise<void> {
+    const claims = await verifyPushToken(authorization.replace(/^Bearer /, ''), undefined);
+    // Any Google Cloud customer can obtain a token for `audience`, so the sender is checked too.
+    if (claims.verifiedEmail !== serviceAccountEmail) {
+      throw new ProblemError('identityRejected', { detail: 'unexpected email claim' });
+    }
+  }
 
   async function verifyReceipt(
     purchaseToken: string,
@@ -57,7 +65,7 @@ export function createGooglePlayClient(settings: GooglePlaySettings, clock: Cloc
 
     // Only the token is taken from a notification, so its order and repetition do not matter.
     async verifyNotification({ payload, authorization = '' }, signal) {
-      await authenticatePush(authorization, settings.push, clock());
+      await authenticatePush(authorization);
       const purchaseToken = extractPurchaseToken(payload);
       if (!purchaseToken) return null;
       try {

@@ -12,7 +12,8 @@ export const PRODUCT_IDS: Record<PaidTier, string> = {
 
 export function requireProductTier(productId: string | undefined): PaidTier {
   const tier = paidTierSchema.options.find(option => PRODUCT_IDS[option] === productId);
-  if (!tier)
+  if (!tier) {
     throw new ProblemError('receiptInvalid', { detail: `Unknown productId ${productId}.` });
+  }
   return tier;
 }

@@ -25,8 +25,9 @@ export interface SubscriptionStore {
 }
 
 function isNewer(subscription: Subscription, other: Subscription): boolean {
-  if (subscription.purchasedAt === other.purchasedAt)
+  if (subscription.purchasedAt === other.purchasedAt) {
     return subscription.observedAt > other.observedAt;
+  }
   return subscription.purchasedAt > other.purchasedAt;
 }
 

@@ -72,7 +72,7 @@ export async function startBillingServer(overrides: Partial<AppDependencies> = {
     signer = googlePlay,
   } = {}) {
     const data = btoa(JSON.stringify({ packageName: APPLICATION_ID, ...event }));
-    const pushToken = await signer.signPushToken(claims);
+    const pushToken = await signer.signPushToken({ exp: START_TIME_MS / 1000 + 3600, ...claims });
     return server.anonymousClient
       .post('/notifications/google-play')
       .auth(pushToken, { type: 'bearer' })
