@@ -6,6 +6,7 @@ import { Hero } from '../components/Hero';
 import { IconButton } from '../components/IconButton';
 import { CheckoutFooter } from '../components/paywall/CheckoutFooter';
 import { CurrentPlanCard } from '../components/paywall/CurrentPlanCard';
+import { describeCheckout } from '../components/paywall/describeCheckout';
 import { PaywallIntroduction } from '../components/paywall/PaywallIntroduction';
 import { TierPicker } from '../components/paywall/TierPicker';
 import { Row } from '../components/Row';
@@ -32,6 +33,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const selectedTier = tiers.find(tier => tier.tierId === chosenTierId) ?? tiers[0];
   const entitlement = profile?.entitlement;
   const isSubscribed = Boolean(entitlement);
+  // A notice takes the benefits' height, so that both prices stay in view.
+  const areBenefitsVisible = describeCheckout(checkout) === null;
 
   function continueAsSubscriber(): void {
     const pendingVin = route.params?.pendingVin;
@@ -77,7 +80,9 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
           )}
         </Row>
         {height >= MIN_HEIGHT_FOR_HERO && <Hero shape="coupe" />}
-        {profile && <PaywallIntroduction profile={profile} />}
+        {profile && (
+          <PaywallIntroduction profile={profile} areBenefitsVisible={areBenefitsVisible} />
+        )}
         {entitlement ? (
           <CurrentPlanCard entitlement={entitlement} />
         ) : (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Checkout } from '../../hooks/useBilling';
 import type { TierOffer } from '../../services/billing/Billing';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { LegalLinks } from '../LegalLinks';
 import { Text } from '../Text';
-import { CheckoutNotice } from './CheckoutNotice';
+import { describeCheckout } from './describeCheckout';
 import { formatRenewalPrice } from './tierCopy';
 
 interface CheckoutFooterProps {
@@ -22,9 +23,10 @@ export function CheckoutFooter({
   isLoadingTiers,
   onReloadTiers,
 }: CheckoutFooterProps): ReactElement {
+  const notice = describeCheckout(checkout);
   return (
     <>
-      <CheckoutNotice checkout={checkout} />
+      {notice && <Banner {...notice} />}
       {selectedTier ? (
         <Button
           label={`Subscribe for ${formatRenewalPrice(selectedTier)}`}

@@ -25,9 +25,13 @@ function describeQuota(profile: Profile): string {
 
 interface PaywallIntroductionProps {
   profile: Profile;
+  areBenefitsVisible: boolean;
 }
 
-export function PaywallIntroduction({ profile }: PaywallIntroductionProps): ReactElement {
+export function PaywallIntroduction({
+  profile,
+  areBenefitsVisible,
+}: PaywallIntroductionProps): ReactElement {
   return (
     <Column gap={10}>
       <Column gap={4}>
@@ -38,14 +42,15 @@ export function PaywallIntroduction({ profile }: PaywallIntroductionProps): Reac
           {'Check every car\non the lot.'}
         </Text>
       </Column>
-      {BENEFITS.map(benefit => (
-        <Row key={benefit}>
-          <Check size={18} color={colors.success} strokeWidth={2.4} />
-          <Text fill preset="bodyBold">
-            {benefit}
-          </Text>
-        </Row>
-      ))}
+      {areBenefitsVisible &&
+        BENEFITS.map(benefit => (
+          <Row key={benefit}>
+            <Check size={18} color={colors.success} strokeWidth={2.4} />
+            <Text fill preset="bodyBold">
+              {benefit}
+            </Text>
+          </Row>
+        ))}
     </Column>
   );
 }

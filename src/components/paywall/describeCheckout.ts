@@ -1,14 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps } from 'react';
 import type { Checkout } from '../../hooks/useBilling';
 import { ApiError } from '../../services/api/ApiError';
 import { describeError, type ErrorDescription } from '../../services/api/describeError';
 import type { PurchaseOutcome, RestoreOutcome } from '../../services/billing/Billing';
-import { Banner } from '../Banner';
+import type { Banner } from '../Banner';
 
-const NOTICES: Record<PurchaseOutcome | RestoreOutcome, ComponentProps<typeof Banner> | null> = {
+type CheckoutNotice = ComponentProps<typeof Banner>;
+
+const NOTICES: Record<PurchaseOutcome | RestoreOutcome, CheckoutNotice | null> = {
   subscribed: null,
   restoreCanceled: null,
   canceled: {
@@ -47,14 +49,8 @@ function describeFailure({ error, variables }: Checkout): ErrorDescription {
       };
 }
 
-interface CheckoutNoticeProps {
-  checkout: Checkout;
-}
-
 /** Explains a purchase or restore that did not end in a subscription. */
-export function CheckoutNotice({ checkout }: CheckoutNoticeProps): ReactElement | null {
-  if (checkout.isError)
-    return <Banner icon={CircleAlert} tone="error" {...describeFailure(checkout)} />;
-  const notice = checkout.data && NOTICES[checkout.data];
-  return notice ? <Banner {...notice} /> : null;
+export function describeCheckout(checkout: Checkout): CheckoutNotice | null {
+  if (checkout.isError) return { icon: CircleAlert, tone: 'error', ...describeFailure(checkout) };
+  return checkout.data ? NOTICES[checkout.data] : null;
 }
