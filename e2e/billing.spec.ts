@@ -27,6 +27,27 @@ for (const sandboxStore of ['appStore', 'googlePlay'] as const) {
   });
 }
 
+test('a purchase continues a search whose check digit warning was already answered', async ({
+  app,
+}) => {
+  await app.callApi('POST', '/dev/quota', { email: app.email, freeSearchesUsed: 3 });
+  await app.submitVin('1HGCV1F30KA012345');
+  await app.getButton('Search anyway').click();
+
+  await app.getButton(YEARLY_BUTTON).click();
+
+  await expect(app.getText('Your report')).toBeVisible();
+});
+
+test('buying from Account returns there with the new plan', async ({ app }) => {
+  await app.openTab('Account');
+  await app.getButton('Get unlimited searches').click();
+
+  await app.getButton(YEARLY_BUTTON).click();
+
+  await expect(app.getText(/^Yearly plan$/)).toBeVisible();
+});
+
 test('buying the monthly tier from the counter returns to Home', async ({ app, page }) => {
   await app.getButton('3 free searches left').click();
 

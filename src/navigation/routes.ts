@@ -4,7 +4,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** What another screen asks of Home's VIN field. Home handles it once. */
 export type VinFieldRequest =
-  { action: 'focus' } | { action: 'submit'; vin: string; paintCode?: string };
+  | { action: 'focus' }
+  | { action: 'submit'; vin: string; paintCode?: string }
+  | { action: 'resume'; vin: string };
 
 export type TabRoutes = {
   Home: { fieldRequest?: VinFieldRequest } | undefined;

@@ -15,6 +15,11 @@ export function submitVinOnHome(vin: string, paintCode?: string): void {
   returnToHome({ action: 'submit', vin, paintCode });
 }
 
+/** Repeats a refused search, without a check digit warning that the user has already answered. */
+export function resumeSearchOnHome(vin: string): void {
+  returnToHome({ action: 'resume', vin });
+}
+
 export function focusVinFieldOnHome(): void {
   returnToHome({ action: 'focus' });
 }

@@ -17,7 +17,7 @@ import { spacing } from '../constants/theme';
 import { useCheckout, useTiers } from '../hooks/useBilling';
 import { useProfile } from '../hooks/useProfile';
 import type { StackScreenProps } from '../navigation/routes';
-import { submitVinOnHome } from '../navigation/submitVinOnHome';
+import { resumeSearchOnHome } from '../navigation/submitVinOnHome';
 import type { PaidTier } from '../services/api/generated/schema';
 
 /** In a shorter window, the illustration would push the prices out of view. */
@@ -38,7 +38,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
 
   function continueAsSubscriber(): void {
     const pendingVin = route.params?.pendingVin;
-    if (pendingVin) submitVinOnHome(pendingVin);
+    if (pendingVin) resumeSearchOnHome(pendingVin);
     else navigation.goBack();
   }
 

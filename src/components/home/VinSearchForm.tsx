@@ -72,6 +72,7 @@ export function VinSearchForm({ request, onRequestHandled }: VinSearchFormProps)
       setTimeout(() => fieldRef.current?.focus(), FOCUS_DELAY_MS);
       return;
     }
+    if (request.action === 'resume') return searchVin(request.vin);
     const { vin, paintCode } = request;
     if (paintCode) setScannedPaint({ vin, code: paintCode, isSearched: false });
     validateAndSearch(vin);
