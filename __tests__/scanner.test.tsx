@@ -19,7 +19,7 @@ const GM_LABEL = `${STUB_VIN},2019,1ZD69,02,19,N,XKPRTW,LFV,8624,,`;
 async function openScanner(settings: Partial<DevSettings> = {}) {
   await setDevSettings(settings);
   await renderHome();
-  await pressButton('Scan');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Scan' })));
   await screen.findByRole('button', { name: 'Type it instead' });
 }
 
@@ -30,8 +30,9 @@ function getPreviewProps() {
 function scanBarcode(content: string, frameCount = 1) {
   const { onFrame } = getPreviewProps();
   act(() => {
-    for (let index = 0; index < frameCount; index++)
+    for (let index = 0; index < frameCount; index++) {
       onFrame([{ kind: 'checksummedBarcode', content }]);
+    }
   });
 }
 

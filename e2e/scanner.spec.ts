@@ -61,11 +61,12 @@ test('acceptance check 5: denied camera access offers Settings and manual entry'
   await expect(app.getField('VIN')).toBeFocused();
 });
 
-test("a GM label's QR code fills the Paint card", async ({ app }) => {
-  await app.signIn();
+test("a GM label's QR code fills the Paint card after a purchase", async ({ app }) => {
+  await app.signIn({ searchedVins: [SAMPLE_VINS.camry, SAMPLE_VINS.rav4, SAMPLE_VINS.f150] });
   await app.getButton('Scan').click();
 
   await app.getButton('GM label').click();
+  await app.getButton(/^Subscribe for/).click();
 
   await expect(app.page.getByRole('heading', { name: 'Chevrolet Malibu' })).toBeVisible();
   await expect(await app.scrollToCard('paint')).toContainText('Silver Ice Metallic');
