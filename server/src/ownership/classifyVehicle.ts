@@ -33,6 +33,8 @@ const LUXURY_MAKES = new Set([
   'VOLVO',
 ]);
 
+const MAX_LIGHT_TRUCK_POUNDS = 14_000;
+
 /** Returns the key of the tables by make. */
 export function getMakeKey(vehicle: Vehicle): string {
   return vehicle.make.toUpperCase();
@@ -50,10 +52,16 @@ export function getAgeYears(vehicle: Vehicle, now: Date): number {
   return Math.max(0, now.getUTCFullYear() - vehicle.year);
 }
 
+/** `grossWeightClass` starts with its lower bound, as in "16,001–19,500 lb". */
+function isHeavyTruck({ grossWeightClass }: Vehicle): boolean {
+  return Number.parseInt(grossWeightClass?.replace(',', '') ?? '', 10) > MAX_LIGHT_TRUCK_POUNDS;
+}
+
 export function classifyVehicle(vehicle: Vehicle): VehicleClass {
   const { bodyType } = vehicle;
   const isPassengerMake = getMakeKey(vehicle) in WARRANTY_TERMS_BY_MAKE;
   if (bodyType === 'motorcycle' || (bodyType === 'other' && !isPassengerMake)) return 'other';
+  if (isHeavyTruck(vehicle)) return 'other';
   if (bodyType === 'pickup') return 'pickup';
   if (bodyType === 'van' || bodyType === 'minivan') return 'van';
   if (bodyType === 'suv') return isLuxuryMake(vehicle) ? 'luxurySuv' : 'suv';

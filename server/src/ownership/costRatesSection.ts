@@ -75,7 +75,7 @@ export function readCostRates(
   const stateCode = findStateCode(location);
   return {
     status: 'available',
-    source: 'Estimate from state tax, EIA and resale data',
+    source: 'Estimate: states, EIA, iSeeCars',
     asOf: FUEL_PRICES_AS_OF,
     data: {
       stateName: stateCode && STATE_NAMES[stateCode],

@@ -49,7 +49,7 @@ export function readMaintenance({ vehicle }: SectionRequest): SectionResult<Main
 
   return {
     status: 'available',
-    source: 'Typical schedule, scaled with RepairPal data',
+    source: 'Estimate using RepairPal data',
     asOf: MAINTENANCE_AS_OF,
     data: { services, repairRates },
   };

@@ -37,3 +37,9 @@ test('a territory gets no state name', () => {
 test('a motorcycle gets no estimate from car premiums', () => {
   expect(() => readSectionData(readInsurance, { bodyType: 'motorcycle' })).toThrow('unavailable');
 });
+
+test('a heavy truck gets no estimate from car premiums', () => {
+  const truck = { make: 'FORD', grossWeightClass: '16,001–19,500 lb' };
+
+  expect(() => readSectionData(readInsurance, truck)).toThrow('unavailable');
+});

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { usePayment } from '../../hooks/usePayment';
-import { useSectionData } from '../../hooks/useSections';
+import { useSections } from '../../hooks/useSections';
 import { formatDollars, formatOptional } from '../../utils/format';
 import { sumValues } from '../../utils/math';
 import { COST_PARTS, type OwnershipCost } from '../../utils/ownership/ownershipCost';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Row } from '../Row';
+import { CostBasisNote } from './CostBasisNote';
 import { CostChart } from './CostChart';
 import { COST_PART_STYLES } from './costParts';
 import { Legend } from './Legend';
@@ -20,8 +21,8 @@ interface CostOverviewProps {
 /** The chart with each part's total, and a field for each figure that has no estimate. */
 export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
   const needsPrice = usePayment(vin)?.defaults.price === null;
-  const needsInsurance = useSectionData(vin, 'insurance') === null;
-  const needsMaintenance = useSectionData(vin, 'maintenance') === null;
+  const needsInsurance = useSections(vin, ['insurance']).status === 'unavailable';
+  const needsMaintenance = useSections(vin, ['maintenance']).status === 'unavailable';
 
   return (
     <>
@@ -36,6 +37,7 @@ export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
               'Unknown',
           }))}
         />
+        <CostBasisNote vin={vin} />
       </Card>
       {needsPrice && (
         <Row>

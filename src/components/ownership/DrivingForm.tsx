@@ -20,8 +20,7 @@ export function DrivingForm({ vin, energyPrices }: DrivingFormProps): ReactEleme
   const { grade, defaults } = fuelCost;
   const fuelUnit = describeFuelUnit(grade);
   const fuelArea = energyPrices[grade === 'diesel' ? 'diesel' : 'regular'].area;
-  const defaultHints: Record<FuelFieldName, string> = {
-    milesPerYear: 'Assumed',
+  const defaultHints: Partial<Record<FuelFieldName, string>> = {
     fuelPrice: `${fuelUnit}\n${fuelArea} average`,
     mpg: 'EPA combined',
     electricityPrice: `${energyPrices.electricity.area} average`,
@@ -43,6 +42,7 @@ export function DrivingForm({ vin, energyPrices }: DrivingFormProps): ReactEleme
               vin={vin}
               name={name}
               defaultValue={defaults[name]}
+              isDefaultAssumed={name === 'milesPerYear'}
               defaultHint={defaults[name] === null ? undefined : defaultHints[name]}
               hint={name === 'fuelPrice' ? fuelUnit : undefined}
             />

@@ -19,7 +19,7 @@ export function FigurePair({
   ...figureProps
 }: FigurePairProps): ReactElement {
   return (
-    <Row justify="space-between" align="flex-start">
+    <Row wrap rowGap={4} justify="space-between" align="flex-start">
       <Figure {...figureProps} />
       <Column accessible align="flex-end" gap={2}>
         <Text preset="overline" color="foregroundMuted">

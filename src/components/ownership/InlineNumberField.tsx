@@ -19,6 +19,8 @@ export interface InlineNumberFieldProps {
   /** Applies while `value` is null. */
   defaultValue?: number | null;
   hint?: string;
+  /** Marks `defaultValue` as an assumption while it applies. */
+  isDefaultAssumed?: boolean;
   onValidityChange?: (isValid: boolean) => void;
 }
 
@@ -37,6 +39,7 @@ export function InlineNumberField({
   onChange,
   defaultValue = null,
   hint,
+  isDefaultAssumed,
   onValidityChange,
 }: InlineNumberFieldProps): ReactElement {
   const inputRef = useRef<NativeTextInput>(null);
@@ -44,7 +47,9 @@ export function InlineNumberField({
   const [isFocused, setIsFocused] = useState(false);
   const formattedValue = formatOptional(value ?? defaultValue, rule.formatValue);
   const error = draft?.error ?? null;
-  const note = error ?? hint;
+  const isAssumed = isDefaultAssumed && value === null;
+  const note = error ?? (isAssumed ? 'assumed' : hint);
+  const hintColor = isAssumed ? 'warning' : 'foregroundMuted';
 
   function changeText(text: string): void {
     // Deleting a digit of "$30,000" leaves a misplaced separator, which is not an error.
@@ -93,7 +98,7 @@ export function InlineNumberField({
         )}
       </Row>
       {note !== undefined && (
-        <Text aria-live="polite" preset="small" color={error ? 'error' : 'foregroundMuted'}>
+        <Text aria-live="polite" preset="small" color={error ? 'error' : hintColor}>
           {note}
         </Text>
       )}

@@ -62,7 +62,7 @@ export function MaintenanceTab({ vehicle: { vin, displayMake } }: OwnershipTabPr
                   vin={vin}
                   name="milesPerYear"
                   defaultValue={DEFAULT_MILES_PER_YEAR}
-                  defaultHint="Assumed"
+                  isDefaultAssumed
                 />
               </Row>
               <SectionHeading title="Coming up" />

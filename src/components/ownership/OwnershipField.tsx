@@ -5,7 +5,7 @@ import { getFieldRule, OWNERSHIP_FIELDS, type OwnershipFieldName } from './owner
 
 interface OwnershipFieldProps extends Pick<
   InlineNumberFieldProps,
-  'defaultValue' | 'hint' | 'onValidityChange'
+  'defaultValue' | 'hint' | 'isDefaultAssumed' | 'onValidityChange'
 > {
   vin: string;
   name: OwnershipFieldName;

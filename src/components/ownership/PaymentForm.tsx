@@ -5,6 +5,7 @@ import type { PaymentPlan } from '../../utils/ownership/paymentPlan';
 import { Note } from '../Note';
 import { Row } from '../Row';
 import { OwnershipField } from './OwnershipField';
+import { OWNERSHIP_FIELDS } from './ownershipFields';
 import { describeStartingTaxRate, PRICE_SOURCE_LABELS } from './paymentCopy';
 
 const FIELD_ROWS: PaymentFieldName[][] = [
@@ -13,6 +14,10 @@ const FIELD_ROWS: PaymentFieldName[][] = [
   ['aprPct', 'termMonths'],
   ['taxPct', 'fees'],
 ];
+
+function describeReset(name: PaymentFieldName, defaultValue: number | null): string | undefined {
+  return defaultValue ? `Clear for ${OWNERSHIP_FIELDS[name].formatValue(defaultValue)}` : undefined;
+}
 
 interface PaymentFormProps {
   vin: string;
@@ -29,8 +34,6 @@ export function PaymentForm({
 }: PaymentFormProps): ReactElement {
   const defaultHints: Partial<Record<PaymentFieldName, string>> = {
     price: plan.priceSource ? PRICE_SOURCE_LABELS[plan.priceSource] : undefined,
-    aprPct: 'Assumed',
-    termMonths: 'Assumed',
     taxPct: costRates.stateName ?? 'National average',
     fees: 'Not entered',
   };
@@ -46,7 +49,8 @@ export function PaymentForm({
               name={name}
               defaultValue={plan.defaults[name]}
               defaultHint={defaultHints[name]}
-              hint={defaultHints[name] && 'Your figure'}
+              hint={describeReset(name, plan.defaults[name])}
+              isDefaultAssumed={name === 'aprPct' || name === 'termMonths'}
               onValidityChange={isValid => onValidityChange(name, isValid)}
             />
           ))}

@@ -38,7 +38,7 @@ export function WarrantyCoverageCard({ coverage }: WarrantyCoverageCardProps): R
         </Column>
         <Pill {...WARRANTY_STATES[status]} />
       </Row>
-      {status !== 'expired' && (
+      {status === 'active' && (
         <>
           <BarRow
             label="Time left"
@@ -46,16 +46,12 @@ export function WarrantyCoverageCard({ coverage }: WarrantyCoverageCardProps): R
             fraction={shares.time}
             tone="success"
           />
-          <BarRow
-            label="Miles left"
-            value={status === 'unknown' ? describeRemainingCoverage(coverage) : milesText}
-            fraction={shares.miles}
-          />
+          <BarRow label="Miles left" value={milesText} fraction={shares.miles} />
         </>
       )}
       <Caption>
         {WARRANTY_KINDS[kind].description}
-        {status === 'expired' && ` ${describeRemainingCoverage(coverage)}.`}
+        {status !== 'active' && ` ${describeRemainingCoverage(coverage)}.`}
       </Caption>
     </Card>
   );

@@ -1,5 +1,4 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
-import { Card } from '../Card';
 import { defineModule } from '../report/defineModule';
 import { FutureValueSummary } from './FutureValueSummary';
 

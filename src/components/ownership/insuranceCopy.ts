@@ -18,5 +18,5 @@ export const COVERAGE_LEVELS: Record<CoverageLevel, { label: string; description
 };
 
 export function describeInsuranceBasis({ stateName }: Insurance): string {
-  return `Each level is an estimate from ${stateName ?? 'national'} averages, not a quote.`;
+  return `Estimated from ${stateName ?? 'national'} averages, not a quote.`;
 }

@@ -1,5 +1,4 @@
 import Umbrella from 'lucide-react-native/icons/umbrella';
-import { Card } from '../Card';
 import { defineModule } from '../report/defineModule';
 import { InsuranceSummary } from './InsuranceSummary';
 

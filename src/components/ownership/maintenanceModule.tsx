@@ -2,7 +2,6 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useMaintenanceProjection } from '../../hooks/useMaintenanceProjection';
 import { useMileage } from '../../hooks/useMileage';
-import { Card } from '../Card';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Caption } from './Caption';
 import { MaintenanceFigures } from './MaintenanceFigures';
@@ -20,9 +19,7 @@ function MaintenanceCard({ vehicle: { vin } }: ModuleCardProps): ReactElement | 
         {projection.visits.slice(0, SHOWN_VISIT_COUNT).map(visit => (
           <ServiceVisitRow key={visit.mileage} visit={visit} />
         ))}
-        <Caption>
-          An estimate from a typical schedule{isAssumed && ' and an assumed mileage'}.
-        </Caption>
+        <Caption>A typical schedule{isAssumed && ' from an assumed mileage'}.</Caption>
       </>
     )
   );

@@ -2,8 +2,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useOwnershipCost } from '../../hooks/useOwnershipCost';
 import { COST_PARTS } from '../../utils/ownership/ownershipCost';
-import { Card } from '../Card';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
+import { CostBasisNote } from './CostBasisNote';
 import { CostChart } from './CostChart';
 import { COST_PART_STYLES } from './costParts';
 import { Legend } from './Legend';
@@ -18,6 +18,7 @@ function OwnershipCostCard({ vehicle: { vin } }: ModuleCardProps): ReactElement 
         <Legend
           items={COST_PARTS.filter(part => cost.parts[part]).map(part => COST_PART_STYLES[part])}
         />
+        <CostBasisNote vin={vin} />
         {cost.missingParts.includes('depreciation') && (
           <MissingPrice vin={vin} subject="depreciation and interest" />
         )}

@@ -4,7 +4,6 @@ import { useOwnershipInputs } from '../../hooks/useOwnershipInputs';
 import { usePayment } from '../../hooks/usePayment';
 import { formatDollars, joinDetails } from '../../utils/format';
 import { formatPercent } from '../../utils/ownership/formatOwnership';
-import { Card } from '../Card';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { StatStrip } from '../StatStrip';
 import { Caption } from './Caption';

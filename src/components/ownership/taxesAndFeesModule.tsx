@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { usePayment } from '../../hooks/usePayment';
 import { formatDollars } from '../../utils/format';
 import { describeTaxLimits } from '../../utils/ownership/tax';
-import { Card } from '../Card';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Caption } from './Caption';
 import { MissingPrice } from './MissingPrice';

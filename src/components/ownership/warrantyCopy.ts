@@ -37,7 +37,7 @@ export function describeRemainingCoverage({
   monthsLeft,
   milesLeft,
 }: CoverageStatus): string {
-  if (status === 'unknown') return 'Needs mileage';
+  if (status === 'unknown') return hasTimeLeft ? 'Depends on mileage' : 'Depends on sale date';
   if (!hasTimeLeft) return `Ended ${formatDate(endTime, 'monthAndYear')}`;
   if (milesLeft === 0) return 'Over the mileage';
   return `${formatDuration(monthsLeft)}${milesLeft === null ? '' : ` or ${formatCompact(milesLeft)} mi`}`;

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { useWarrantyStatus } from '../../hooks/useWarrantyStatus';
 import { getRemainingShares } from '../../utils/ownership/warranty';
-import { Card } from '../Card';
 import { BarRow } from '../charts/BarRow';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { describeRemainingCoverage, WARRANTY_KINDS } from './warrantyCopy';

@@ -1,3 +1,5 @@
+import { sumValues } from '../math';
+
 export interface Loan {
   principal: number;
   aprPct: number;
@@ -40,4 +42,8 @@ export function buildAmortizationSchedule(loan: Loan): Installment[] {
     schedule.push({ principal, interest, balance });
   }
   return schedule;
+}
+
+export function sumInterest(installments: Installment[]): number {
+  return roundToCents(sumValues(installments.map(({ interest }) => interest)));
 }

@@ -1,5 +1,6 @@
 import { sumValues } from '../math';
 import { getProjectedValue, type ValueProjection } from './futureValue';
+import { sumInterest } from './loan';
 import type { Payment } from './payment';
 import { mapYears, PROJECTION_MONTH_COUNT } from './projection';
 
@@ -30,7 +31,7 @@ export function listYearlyDepreciation(price: number, projection: ValueProjectio
 /** Rounds the running total, so that the years add up to the loan's rounded interest. */
 export function listYearlyInterest({ schedule }: Payment): number[] {
   const getInterestThrough = (yearCount: number): number =>
-    Math.round(sumValues(schedule.slice(0, yearCount * 12).map(({ interest }) => interest)));
+    Math.round(sumInterest(schedule.slice(0, yearCount * 12)));
   return mapYears(yearIndex => getInterestThrough(yearIndex + 1) - getInterestThrough(yearIndex));
 }
 

@@ -1,9 +1,9 @@
-import { sumValues } from '../math';
 import {
   buildAmortizationSchedule,
   calculateMonthlyPayment,
   type Installment,
   roundToCents,
+  sumInterest,
 } from './loan';
 import { calculateTax, NO_TAX_LIMITS, type TaxLimits } from './tax';
 
@@ -50,7 +50,7 @@ export function calculatePayment(input: PaymentInput, limits: TaxLimits = NO_TAX
     totalPrice,
     amountFinanced: loan.principal,
     monthlyPayment: calculateMonthlyPayment(loan),
-    totalInterest: roundToCents(sumValues(schedule.map(({ interest }) => interest))),
+    totalInterest: sumInterest(schedule),
     schedule,
     excessInput: amountDue < 0 ? excessCause : null,
   };

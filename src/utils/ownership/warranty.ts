@@ -5,6 +5,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { WarrantyCoverage, WarrantyTerm } from '../../services/api/generated/schema';
 import type { InServiceDate } from './inServiceDate';
 
+/** An assumption: a first sale can be this much later than the assumed in-service date. */
+const SALE_WINDOW_MONTHS = 12;
+
 export type WarrantyState = 'active' | 'expired' | 'unknown';
 
 export interface CoverageStatus extends Pick<WarrantyCoverage, 'kind' | 'isAssumed'> {
@@ -43,10 +46,13 @@ function getCoverageStatus(coverage: WarrantyCoverage, usage: WarrantyUsage): Co
   const milesLeft = term.miles === null ? null : Math.max(0, term.miles - usage.mileage);
 
   function getState(): WarrantyState {
-    if (!hasTimeLeft) return 'expired';
-    if (milesLeft !== 0) return 'active';
-    // An assumed mileage is no evidence that the limit has been passed.
-    return usage.isMileageAssumed ? 'unknown' : 'expired';
+    if (hasTimeLeft && milesLeft !== 0) return 'active';
+
+    // An assumed date or mileage alone is no evidence that a limit has been passed.
+    const uncertainMonths = usage.inServiceDate.source === 'assumed' ? SALE_WINDOW_MONTHS : 0;
+    const isPastTime = addMonths(endDate, uncertainMonths) <= usage.now;
+    const isPastMileage = milesLeft === 0 && !usage.isMileageAssumed;
+    return isPastTime || isPastMileage ? 'expired' : 'unknown';
   }
 
   return {

@@ -44,6 +44,13 @@ test('is unknown when only an assumed mileage passes the limit', () => {
   expect(getStatus({ mileage: 70_000, isMileageAssumed: true }).status).toBe('unknown');
 });
 
+test.each([
+  ['2021-01-01', 'unknown'],
+  ['2020-01-01', 'expired'],
+])('an assumed in-service date of %s gives the status %s', (date, expectedStatus) => {
+  expect(getStatus({ inServiceDate: { date, source: 'assumed' } }).status).toBe(expectedStatus);
+});
+
 test('is unknown without terms', () => {
   expect(getStatus({}, []).status).toBe('unknown');
 });
