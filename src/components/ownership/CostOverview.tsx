@@ -26,19 +26,7 @@ export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
 
   return (
     <>
-      <Card>
-        <CostChart cost={cost} height={132} />
-        <Divider />
-        <Legend
-          items={COST_PARTS.map(part => ({
-            ...COST_PART_STYLES[part],
-            value:
-              formatOptional(cost.parts[part], amounts => formatDollars(sumValues(amounts))) ??
-              'Unknown',
-          }))}
-        />
-        <CostBasisNote vin={vin} />
-      </Card>
+      {/* The fields come first, so that the chart cannot push one under the keyboard. */}
       {needsPrice && (
         <Row>
           <OwnershipField vin={vin} name="price" hint="For depreciation and interest." />
@@ -54,6 +42,19 @@ export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
           <OwnershipField vin={vin} name="yearlyMaintenance" hint="For maintenance and repairs." />
         </Row>
       )}
+      <Card>
+        <CostChart cost={cost} height={132} />
+        <Divider />
+        <Legend
+          items={COST_PARTS.map(part => ({
+            ...COST_PART_STYLES[part],
+            value:
+              formatOptional(cost.parts[part], amounts => formatDollars(sumValues(amounts))) ??
+              'Unknown',
+          }))}
+        />
+        <CostBasisNote vin={vin} />
+      </Card>
     </>
   );
 }
