@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import ReorderableList, {
   type ReorderableListReorderEvent,
   reorderItems,
@@ -21,11 +22,15 @@ interface ModuleListProps {
 
 /** Every module, with a drag handle and a toggle. */
 export function ModuleList({ layout, onChange }: ModuleListProps): ReactElement {
+  const hasTouchEnded = useSharedValue(false);
   // Limited to the column of handles, so that it takes neither the back swipe nor a toggle's slide.
   const panGesture = useMemo(
     () =>
-      Gesture.Pan().hitSlop({ left: -spacing.screen, width: spacing.screen + sizes.touchTarget }),
-    [],
+      Gesture.Pan()
+        .hitSlop({ left: -spacing.screen, width: spacing.screen + sizes.touchTarget })
+        .onTouchesDown(() => hasTouchEnded.set(false))
+        .onTouchesUp(() => hasTouchEnded.set(true)),
+    [hasTouchEnded],
   );
   const moveModule = useCallback(
     ({ from, to }: ReorderableListReorderEvent) =>
@@ -49,6 +54,7 @@ export function ModuleList({ layout, onChange }: ModuleListProps): ReactElement 
           index={index}
           isVisible={!layout.hidden.includes(item)}
           onVisibilityChange={setVisibility}
+          hasTouchEnded={hasTouchEnded}
           onMove={moveModule}
         />
       )}

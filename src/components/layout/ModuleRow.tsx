@@ -1,6 +1,7 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { cardSurface } from '../Card';
@@ -34,6 +35,7 @@ interface ModuleRowProps {
   moduleKey: ModuleKey;
   index: number;
   isVisible: boolean;
+  hasTouchEnded: SharedValue<boolean>;
   onVisibilityChange: (moduleKey: ModuleKey, isVisible: boolean) => void;
   onMove: (move: { from: number; to: number }) => void;
 }
@@ -42,6 +44,7 @@ function DraggableRow({
   moduleKey,
   index,
   isVisible,
+  hasTouchEnded,
   onVisibilityChange,
   onMove,
 }: ModuleRowProps): ReactElement {
@@ -49,6 +52,11 @@ function DraggableRow({
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const moveActions = listMoveActions(index);
+
+  function startDragWhileTouching(): void {
+    // A quick tap can end before this runs, and the list would then never release the row.
+    if (!hasTouchEnded.get()) startDrag();
+  }
 
   function runMoveAction(actionName: string): void {
     const action = moveActions.find(({ name }) => name === actionName);
@@ -65,7 +73,7 @@ function DraggableRow({
         aria-valuetext={describePosition(index)}
         accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={event => runMoveAction(event.nativeEvent.actionName)}
-        onPressIn={startDrag}
+        onPressIn={startDragWhileTouching}
         style={styles.handle}
       >
         <GripVertical size={19} color={colors.neutral} />
