@@ -14,8 +14,9 @@ import { createLogger } from '../logger.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
 
 function parseCount(value: string): number {
-  if (!/^\d{1,5}$/.test(value))
+  if (!/^\d{1,5}$/.test(value)) {
     throw new InvalidArgumentError('Expected an integer from 0 to 99999.');
+  }
   return Number(value);
 }
 

@@ -65,7 +65,9 @@ test('truncates the WAL later when a reader blocks the checkpoint', async () => 
   const reader = new Sqlite(server.appDatabase.$client.name).exec('BEGIN; SELECT * FROM users');
   server.appDatabase.$client.pragma('busy_timeout = 0');
   vi.useFakeTimers({ toFake: ['setTimeout'] });
-  onTestFinished(() => void vi.useRealTimers());
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
   eraseUser(server.appDatabase, client.userId);
   reader.close();
   expect(findIdentifiersOnDisk(server, identifiers)).toEqual(identifiers);

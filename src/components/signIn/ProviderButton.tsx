@@ -31,7 +31,7 @@ export function ProviderButton({
       aria-busy={isLoading}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, surfaces[provider]]}
+      style={[styles.button, provider === 'apple' ? styles.apple : styles.google]}
     >
       {isLoading ? <ActivityIndicator color={colors[color]} /> : <Mark />}
       <Text preset="bodyBold" color={color} style={styles.label}>
@@ -41,16 +41,13 @@ export function ProviderButton({
   );
 }
 
-const surfaces = StyleSheet.create({
+const styles = StyleSheet.create({
   apple: { backgroundColor: colors.appleButton },
   google: {
     backgroundColor: colors.googleButton,
     borderColor: colors.googleButtonOutline,
     borderWidth: 1,
   },
-});
-
-const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
