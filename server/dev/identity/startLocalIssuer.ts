@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import express from 'express';
 import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
-import { APPLICATION_ID } from '../../src/applicationId.ts';
+import { APPLICATION_ID } from '../../src/billing/products.ts';
 import type { AppleCredentials, GoogleCredentials } from '../../src/auth/authSchemas.ts';
 import type { IdentitySettings } from '../../src/auth/providers/identitySettings.ts';
 import type { Clock } from '../../src/clock.ts';

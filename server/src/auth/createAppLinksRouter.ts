@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { APPLICATION_ID } from '../applicationId.ts';
+import { APPLICATION_ID } from '../billing/products.ts';
 import { ProblemError } from '../http/problems.ts';
 import { APPLE_CALLBACK_PATH } from './providers/appleProvider.ts';
 import type { IdentitySettings } from './providers/identitySettings.ts';

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
-import { APPLICATION_ID } from '../../applicationId.ts';
+import { APPLICATION_ID } from '../../billing/products.ts';
 import type { Clock } from '../../clock.ts';
 import { ProblemError } from '../../http/problems.ts';
 import type { AppleToken } from '../appleTokenStore.ts';

@@ -1,2 +1,0 @@
-/** The iOS bundle ID and the Android application ID. */
-export const APPLICATION_ID = 'com.lotlight.app';
