@@ -123,7 +123,7 @@ export function buildSticker(inputs: StickerInputs): Sticker {
     mileage: formatOptional(inputs.enteredMileage, miles => formatCount(miles, 'mile')),
     askingPrice: formatOptional(inputs.askingPrice, formatDollars),
     specifications: listSpecifications(vehicle),
-    equipment: listEquipment(vehicle, draft),
+    equipment: listEquipment(vehicle, draft).map(name => name.replaceAll('\n', ' ')),
     isEquipmentConfirmed: draft.equipment !== null,
     fuelFigures: fuelEconomy ? listFuelFigures(fuelEconomy) : [],
     isElectric: vehicle.powertrain === 'electric',

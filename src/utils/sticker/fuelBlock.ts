@@ -9,7 +9,7 @@ const LEGEND_BOX = { x: CONTENT.x + 122, width: CONTENT.width - 244, height: 14 
 const FIGURES_COLUMN = { x: CONTENT.x + 70, width: CONTENT.width - 80 };
 /** The width of the combined figure's cell, relative to each other cell. */
 const COMBINED_CELL_SPAN = 1.6;
-const CELL_PADDING = 6;
+const CELL_PADDING = 7;
 
 const PUMP_PATH = 'M4 21V5q0-2 2-2h6q2 0 2 2v16M2 21h14M4 10h10M14 13h3v4a2 2 0 0 0 4 0V9l-3-4';
 const BOLT_PATH = 'M14 2 4 14h7l-1 8 10-12h-7z';
@@ -45,7 +45,7 @@ function drawFigures(figures: Sticker['fuelFigures'], y: number): Shape[] {
     } as const;
     return [
       ...drawText(value, { ...cell, y: y + 14, height: 53, font: 'mono', maxFontSize }),
-      ...drawText(label, { ...cell, y: y + 62, font: 'bold', maxFontSize: 11.5 }),
+      ...drawText(label, { ...cell, y: y + 62, font: 'bold', maxFontSize: 11 }),
     ];
   });
 }

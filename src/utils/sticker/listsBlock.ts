@@ -7,6 +7,7 @@ import { type Block, CONTENT, TEXT_STYLES } from './stickerLayout';
 
 const COLUMN_GAP = 20;
 const HEADING_HEIGHT = 24;
+const COMPACT_ROW_HEIGHT = 15;
 const MAX_ROW_HEIGHT = 24;
 
 interface List {
@@ -44,7 +45,10 @@ export function createListsBlock(sticker: Sticker, maxHeight: number): Block | n
   if (lists.length === 0) return null;
 
   const rowCount = Math.max(...lists.map(({ items }) => items.length));
-  const rowHeight = Math.min(MAX_ROW_HEIGHT, (maxHeight - HEADING_HEIGHT) / rowCount);
+  const availableRowHeight = (maxHeight - HEADING_HEIGHT) / rowCount;
+  // Above the compact height, half of the spare space is left to the gaps between blocks.
+  const sharedRowHeight = (availableRowHeight + COMPACT_ROW_HEIGHT) / 2;
+  const rowHeight = Math.min(MAX_ROW_HEIGHT, availableRowHeight, sharedRowHeight);
   const width = (CONTENT.width + COLUMN_GAP) / lists.length - COLUMN_GAP;
   return {
     height: HEADING_HEIGHT + rowCount * rowHeight,

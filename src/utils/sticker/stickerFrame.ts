@@ -25,7 +25,7 @@ export function drawHeader({ title, vin, mileage }: Sticker): Shape[] {
     { ...outline, height: 3 * CORNER_RADIUS, rx: CORNER_RADIUS, fill: header },
     { ...outline, y: CORNER_RADIUS, height: HEADER_HEIGHT - CORNER_RADIUS, fill: header },
     ...drawText('FOR SALE', { ...CONTENT, ...TEXT_STYLES.overline, y: 17, fill: headerAccent }),
-    ...drawText(title, { ...CONTENT, ...TEXT_STYLES.title, y: 34, height: 46, fill: paper }),
+    ...drawText(title, { ...CONTENT, ...TEXT_STYLES.title, y: 35, height: 44, fill: paper }),
     ...drawText(subtitle, { ...CONTENT, ...TEXT_STYLES.vin, y: 81, fill: paper }),
   ];
 }
