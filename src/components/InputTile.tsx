@@ -36,7 +36,11 @@ export function InputTile({
       </Text>
       <Row gap={4}>
         <Row wrap align="baseline" gap={6} rowGap={0} style={styles.value}>
-          <Text preset={valuePreset} color={value === null ? 'accent' : 'foreground'}>
+          <Text
+            numberOfLines={3}
+            preset={valuePreset}
+            color={value === null ? 'accent' : 'foreground'}
+          >
             {value ?? 'Add'}
           </Text>
           {isAssumed && (
