@@ -99,5 +99,5 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 16, paddingHorizontal: spacing.screen, paddingTop: 8 },
+  content: { flexGrow: 1, gap: 14, paddingHorizontal: spacing.screen, paddingTop: 6 },
 });
