@@ -22,7 +22,7 @@ export function CostChart({ cost, height }: CostChartProps): ReactElement {
   if (isPartial && total === 0) {
     return (
       <Text color="foregroundMuted">
-        Add your own figures for {formatList(missingParts)} to see the cost.
+        We have no estimates for this vehicle. Add your own figures to see the cost.
       </Text>
     );
   }
