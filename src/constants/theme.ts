@@ -33,7 +33,8 @@ export const colors = {
 /** The colors of printed documents. Each pairing keeps its contrast in grayscale. */
 export const printColors = {
   paper: '#FFFFFF',
-  foreground: '#101216',
+  /** A monochrome printer halftones any other shade, which leaves gaps in a barcode's bars. */
+  foreground: '#000000',
   foregroundMuted: '#4A4F5A',
   header: '#0F2547',
   headerAccent: '#8CC4FF',
