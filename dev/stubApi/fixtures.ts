@@ -61,6 +61,7 @@ export const STUB_HEADER: ReportHeader = {
     inServiceDate: null,
     ownership: null,
     sticker: null,
+    checklist: null,
     notes: null,
   },
   savedLabel: null,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ownershipInputsSchema } from '../ownership/ownershipInputsSchema.ts';
+import { checklistSchema } from './checklistSchema.ts';
 import { stickerDraftSchema } from './stickerDraftSchema.ts';
 
 export const mileageSchema = z.int().min(0).max(999_999);
@@ -25,6 +26,7 @@ export const reportInputsSchema = z
     inServiceDate: z.iso.date().nullable(),
     ownership: z.union([ownershipInputsSchema, z.null()]),
     sticker: z.union([stickerDraftSchema, z.null()]),
+    checklist: z.union([checklistSchema, z.null()]),
     notes: z.string().max(4000).nullable(),
   })
   .meta({ id: 'ReportInputs' });
