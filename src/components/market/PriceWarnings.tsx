@@ -6,19 +6,21 @@ import { Banner } from '../Banner';
 
 interface PriceWarningsProps {
   vin: string;
-  verdict: PriceVerdict;
+  verdict: PriceVerdict | null;
 }
 
 /** Reasons to doubt a verdict. A rolled-back odometer raises the value and so flatters the price. */
-export function PriceWarnings({
-  vin,
-  verdict: { advice, label, tone },
-}: PriceWarningsProps): ReactElement {
+export function PriceWarnings({ vin, verdict }: PriceWarningsProps): ReactElement {
   const odometerWarning = useOdometerWarning(vin);
   return (
     <>
-      {advice !== null && (
-        <Banner icon={TriangleAlert} tone={tone} title={label} message={advice} />
+      {verdict !== null && verdict.advice !== null && (
+        <Banner
+          icon={TriangleAlert}
+          tone={verdict.tone}
+          title={verdict.label}
+          message={verdict.advice}
+        />
       )}
       {odometerWarning && <Banner icon={TriangleAlert} tone="error" {...odometerWarning} />}
     </>

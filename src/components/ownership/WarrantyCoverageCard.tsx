@@ -14,7 +14,7 @@ import {
   describeTerm,
   WARRANTY_KINDS,
   WARRANTY_STATES,
-} from './warrantyCopy';
+} from '../../utils/ownership/warrantyCopy';
 
 interface WarrantyCoverageCardProps {
   coverage: CoverageStatus;

@@ -4,7 +4,11 @@ import type { WarrantyStatus } from '../../utils/ownership/warranty';
 import { Column } from '../Column';
 import { Text } from '../Text';
 import { Caption } from './Caption';
-import { describeWarrantyAssumptions, WARRANTY_KINDS, WARRANTY_STATES } from './warrantyCopy';
+import {
+  describeWarrantyAssumptions,
+  WARRANTY_KINDS,
+  WARRANTY_STATES,
+} from '../../utils/ownership/warrantyCopy';
 
 interface WarrantyHeadlineProps {
   warrantyStatus: WarrantyStatus;

@@ -4,7 +4,7 @@ import { useWarrantyStatus } from '../../hooks/useWarrantyStatus';
 import { getRemainingShares } from '../../utils/ownership/warranty';
 import { BarRow } from '../charts/BarRow';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
-import { describeRemainingCoverage, WARRANTY_KINDS } from './warrantyCopy';
+import { describeRemainingCoverage, WARRANTY_KINDS } from '../../utils/ownership/warrantyCopy';
 import { WarrantyHeadline } from './WarrantyHeadline';
 
 function WarrantyCard({ vehicle: { vin } }: ModuleCardProps): ReactElement | null {

@@ -4,7 +4,7 @@ import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
 import { Divider } from '../Divider';
-import { ChoiceChip } from './ChoiceChip';
+import { ChoiceChip } from '../ChoiceChip';
 import { Note } from '../Note';
 import { OverallRating } from './OverallRating';
 import { StarRow } from './StarRow';

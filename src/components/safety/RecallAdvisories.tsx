@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSectionData } from '../../hooks/useSections';
 import { listAdvisories } from '../../utils/safety/recalls';
 import { Banner } from '../Banner';
-import { ADVISORY_COPY } from './advisoryCopy';
+import { ADVISORY_COPY } from '../../utils/safety/advisoryCopy';
 import { RecallCheckButton } from './RecallCheckButton';
 
 interface RecallAdvisoriesProps {

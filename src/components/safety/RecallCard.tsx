@@ -8,7 +8,7 @@ import { Column } from '../Column';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { ADVISORY_COPY } from './advisoryCopy';
+import { ADVISORY_COPY } from '../../utils/safety/advisoryCopy';
 import { DisclosureCard } from './DisclosureCard';
 
 interface RecallCardProps {

@@ -5,7 +5,7 @@ import { countByComponent, sortByUrgency } from '../../utils/safety/recalls';
 import { Card } from '../Card';
 import { HorizontalScroll } from '../HorizontalScroll';
 import { SectionHeading } from '../SectionHeading';
-import { ChoiceChip } from './ChoiceChip';
+import { ChoiceChip } from '../ChoiceChip';
 import { NoRecalls } from './NoRecalls';
 import { Note } from '../Note';
 import { RecallCard } from './RecallCard';

@@ -8,7 +8,7 @@ import { AskingPriceTile, MileageTile } from '../report/ReportInputTiles';
 import { Row } from '../Row';
 import { EquipmentSheet } from './EquipmentSheet';
 import { PriceHint } from './PriceHint';
-import { TextTile } from './TextTile';
+import { TextTile } from '../TextTile';
 import { useStickerDraft } from './useStickerDraft';
 
 export function StickerFields({ vehicle }: ModuleCardProps): ReactElement {

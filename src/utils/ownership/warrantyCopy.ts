@@ -1,14 +1,8 @@
 import type { Tone } from '../../constants/theme';
 import type { WarrantyKind } from '../../services/api/generated/schema';
-import {
-  formatCompact,
-  formatDate,
-  formatMiles,
-  formatOptional,
-  joinDetails,
-} from '../../utils/format';
-import { formatDuration, formatList } from '../../utils/ownership/formatOwnership';
-import type { CoverageStatus, WarrantyState, WarrantyStatus } from '../../utils/ownership/warranty';
+import { formatCompact, formatDate, formatMiles, formatOptional, joinDetails } from '../format';
+import { formatDuration, formatList } from './formatOwnership';
+import type { CoverageStatus, WarrantyState, WarrantyStatus } from './warranty';
 
 export const WARRANTY_KINDS: Record<WarrantyKind, { label: string; description: string }> = {
   basic: { label: 'Basic', description: 'Defects in most parts, other than those that wear out.' },

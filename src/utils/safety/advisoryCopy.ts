@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { LucideIcon } from 'lucide-react-native';
-import type { Advisory } from '../../utils/safety/recalls';
+import type { Advisory } from './recalls';
 
 export const ADVISORY_COPY: Record<Advisory, { icon: LucideIcon; label: string; advice: string }> =
   {

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Chip } from '../Chip';
+import { Chip } from './Chip';
 
 interface ChoiceChipProps {
   label: string;

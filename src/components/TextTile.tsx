@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { InputTile } from '../InputTile';
-import { Row } from '../Row';
+import { InputTile } from './InputTile';
+import { Row } from './Row';
 import { TextSheet, type TextSheetProps } from './TextSheet';
 
 /** A full-width `InputTile` that opens a `TextSheet`. */

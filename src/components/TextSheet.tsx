@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { TextField } from '../TextField';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 
 export interface TextSheetProps {
   label: string;
