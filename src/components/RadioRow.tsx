@@ -6,25 +6,31 @@ import { Column } from './Column';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface RadioRowProps {
+export interface RadioRowProps {
   label: string;
   caption?: string | null;
   leading?: ReactNode;
+  /** `checkbox` for a list that allows several choices. */
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** One option of a single-choice list in a sheet. */
+/** One option of a list in a sheet. */
 export function RadioRow({
   label,
   caption,
   leading,
+  role = 'radio',
+  disabled,
   isSelected,
   onPress,
 }: RadioRowProps): ReactElement {
   return (
     <Touchable
-      role="radio"
+      role={role}
+      disabled={disabled}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.row, isSelected && getTintStyle('accent')]}

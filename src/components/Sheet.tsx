@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
@@ -18,12 +18,15 @@ interface SheetProps {
   onClose: () => void;
   /** Called once the sheet can take focus. Android ignores `autoFocus` before that. */
   onShow?: () => void;
+  /** An action that stays visible while `children` scroll. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted, so its state resets on each opening. */
-export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, onShow, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: insets.bottom + spacing.screen };
   const progress = useEntranceProgress(200);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
@@ -46,13 +49,11 @@ export function Sheet({ title, onClose, onShow, children }: SheetProps): ReactEl
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.screen },
-            ]}
+            contentContainerStyle={[styles.content, !footer && bottomInset]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomInset]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -63,5 +64,6 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: { ...cardSurface, flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
   header: { paddingHorizontal: spacing.screen, paddingTop: spacing.card, paddingBottom: 10 },
+  footer: { paddingHorizontal: spacing.screen, paddingTop: spacing.gap },
   content: { gap: spacing.gap, paddingHorizontal: spacing.screen },
 });

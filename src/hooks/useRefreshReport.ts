@@ -2,11 +2,18 @@ import { showToast } from '../components/toast';
 import { useAccount } from '../context/SessionContext';
 import { queryKeys } from '../services/account/queryKeys';
 
-/** Returns a function that fetches a report again. After a failure the cached data stays. */
-export function useRefreshReport(vin: string): () => Promise<void> {
+/** Returns a function that fetches each report of `vins` again. A failure keeps the cached data. */
+export function useRefreshReport(...vins: string[]): () => Promise<void> {
   const { queryClient } = useAccount();
-  return () =>
-    queryClient
-      .invalidateQueries({ queryKey: queryKeys.getReportKey(vin) }, { throwOnError: true })
-      .catch(() => showToast({ message: "We couldn't refresh everything.", isError: true }));
+  return async () => {
+    const refreshes = vins.map(vin =>
+      queryClient.invalidateQueries(
+        { queryKey: queryKeys.getReportKey(vin) },
+        { throwOnError: true },
+      ),
+    );
+    await Promise.all(refreshes).catch(() =>
+      showToast({ message: "We couldn't refresh everything.", isError: true }),
+    );
+  };
 }

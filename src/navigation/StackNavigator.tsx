@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { colors } from '../constants/theme';
 import { usePurchaseReconciliation } from '../hooks/useBilling';
+import { CompareScreen } from '../screens/CompareScreen';
 import { DecodeScreen } from '../screens/DecodeScreen';
 import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
@@ -37,6 +38,7 @@ export function StackNavigator(): ReactElement {
         />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="ModuleLayout" component={ModuleLayoutScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Market" component={MarketScreen} />
         <Stack.Screen name="Listings" component={ListingsScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />

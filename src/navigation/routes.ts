@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComparedVins } from '../utils/compare/ComparedVehicle';
 
 /** What another screen asks of Home's VIN field. Home handles it once. */
 export type VinFieldRequest =
@@ -28,7 +29,7 @@ export type StackRoutes = Record<DetailRoute, DetailParameters> & {
   Scanner: undefined;
   Report: { vin: string };
   ModuleLayout: undefined;
-  Compare: { vins: string[] };
+  Compare: { vins: ComparedVins };
   /** `pendingVin` is searched after a purchase. */
   Paywall: { pendingVin?: string } | undefined;
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Column } from '../components/Column';
+import { CompareButton } from '../components/compare/CompareButton';
 import { AsOfBanner } from '../components/report/OfflineBanner';
 import { SavedPlaceholder } from '../components/saved/SavedPlaceholder';
 import { SavedReportRow } from '../components/saved/SavedReportRow';
@@ -32,6 +33,7 @@ export function SavedScreen(): ReactElement {
               }
               title="Saved reports"
             />
+            <CompareButton savedReports={savedReports} />
             {savedCount > 0 && (
               <AsOfBanner fetchedAt={dataUpdatedAt} hasRefreshFailed={isRefetchError} />
             )}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, getTintStyle, radii } from '../../constants/theme';
+import type { ComparisonCell } from '../../utils/compare/ranking';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
+import { useColumnTitle } from './useColumnTitle';
+
+interface ComparisonFigureProps {
+  vin: string;
+  /** Null while loading. */
+  cell: ComparisonCell | null;
+  isBest: boolean;
+  isCompact: boolean;
+}
+
+/** The best figure has an outline too, so that the mark does not depend on color vision. */
+export function ComparisonFigure({
+  vin,
+  cell,
+  isBest,
+  isCompact,
+}: ComparisonFigureProps): ReactElement {
+  const title = useColumnTitle(vin);
+  if (!cell) {
+    return (
+      <View accessible aria-label={`${title}: loading`} style={styles.cell}>
+        <Skeleton height={22} width="60%" />
+      </View>
+    );
+  }
+
+  const { text, note } = cell;
+  const description = [text, note, isBest && 'best'].filter(Boolean).join(', ');
+  const plainColor = text === null ? 'foregroundMuted' : 'foreground';
+  return (
+    <View
+      accessible
+      aria-label={`${title}: ${description}`}
+      style={[styles.cell, isBest && getTintStyle('success')]}
+    >
+      <Text
+        preset={isCompact ? 'numericSmall' : 'numeric'}
+        color={isBest ? 'success' : plainColor}
+        align="center"
+      >
+        {text ?? '–'}
+      </Text>
+      {Boolean(note) && (
+        <Text preset="small" color="foregroundMuted" align="center">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 3,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.card,
+  },
+});

@@ -1,0 +1,19 @@
+import type { SafetyRatings } from '../../services/api/generated/schema';
+
+export interface OverallStars {
+  /** "5" or "4–5" */
+  text: string;
+  range: [minimum: number, maximum: number];
+  /** True when the VIN also fits a variant without an overall rating. */
+  hasUnratedVariant: boolean;
+}
+
+/** Returns the overall rating across the variants that fit the VIN, or null when none is rated. */
+export function getOverallStars({ overall, variants }: SafetyRatings): OverallStars | null {
+  const ratings = variants.length > 0 ? variants.map(variant => variant.overall) : [overall];
+  const knownRatings = ratings.filter(stars => stars !== null);
+  if (knownRatings.length === 0) return null;
+
+  const range: OverallStars['range'] = [Math.min(...knownRatings), Math.max(...knownRatings)];
+  return { text: [...new Set(range)].join('–'), range, hasUnratedVariant: ratings.includes(null) };
+}
