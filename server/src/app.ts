@@ -7,6 +7,7 @@ import { createRouter } from './http/createRouter.ts';
 import { handleError } from './http/handleError.ts';
 import { ProblemError } from './http/problems.ts';
 import { createRateLimiter } from './http/rateLimits.ts';
+import { requireTls } from './http/requireTls.ts';
 import { createPhotoHandler } from './market/photos/photoRoute.ts';
 import { createDeletionRouter } from './pages/createDeletionRouter.ts';
 import { createLegalRouter } from './pages/createLegalRouter.ts';
@@ -26,6 +27,7 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet(helmetOptions));
+  if (trustedProxies.length > 0) app.use(requireTls);
   // Registered before the general limit, so that scrolling through photos cannot exhaust it.
   app.get(
     '/photos/:photoId',

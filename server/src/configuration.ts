@@ -1,10 +1,52 @@
+import { createPrivateKey, X509Certificate } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { Cron } from 'croner';
 import { z } from 'zod';
+import { OperationError } from './operations/OperationError.ts';
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 export const listSchema = z.string().transform(text => text.split(',').map(item => item.trim()));
 
-const configurationSchema = z
+/** Accepts the text for which `parse` neither throws nor returns null, and leaves it as text. */
+function createTextSchema(parse: (text: string) => unknown, message: string): z.ZodString {
+  return z.string().refine(text => {
+    try {
+      return parse(text) !== null;
+    } catch {
+      return false;
+    }
+  }, message);
+}
+
+const certificatePathSchema = createTextSchema(
+  path => new X509Certificate(readFileSync(path)),
+  'expected the path of a readable X.509 certificate',
+);
+
+export const privateKeyPathSchema = createTextSchema(
+  path => createPrivateKey(readFileSync(path)),
+  'expected the path of a readable, unencrypted PEM private key',
+);
+
+const jsonPathSchema = createTextSchema(
+  path => JSON.parse(readFileSync(path, 'utf8')),
+  'expected the path of a readable JSON file',
+);
+
+const scheduleSchema = createTextSchema(
+  text => text === 'off' || new Cron(text).nextRun(),
+  'expected a cron pattern or "off"',
+).transform(text => (text === 'off' ? null : text));
+
+export const syncSettingsSchema = z.object({
+  SYNC_MIRROR_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => url.replace(/\/$/, ''))
+    .optional(),
+});
+
+export const configurationSchema = z
   .object({
     DATA_DIRECTORY: z.string(),
     HOST: z.string().default('127.0.0.1'),
@@ -12,8 +54,8 @@ const configurationSchema = z
     PUBLIC_URL: z
       .url({ protocol: /^https$/, error: 'expected an https:// URL' })
       .transform(url => new URL(url).origin),
-    TLS_CERTIFICATE_PATH: z.string().optional(),
-    TLS_KEY_PATH: z.string().optional(),
+    TLS_CERTIFICATE_PATH: certificatePathSchema.optional(),
+    TLS_KEY_PATH: privateKeyPathSchema.optional(),
     TRUSTED_PROXIES: listSchema
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
       .default([]),
@@ -25,9 +67,14 @@ const configurationSchema = z
     OPERATOR_NAME: z.string(),
     OPERATOR_EMAIL: z.email(),
     APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
-    APP_STORE_ROOT_CERTIFICATE_PATHS: listSchema.optional(),
-    GOOGLE_PLAY_KEY_PATH: z.string().optional(),
+    APP_STORE_ROOT_CERTIFICATE_PATHS: listSchema.pipe(z.array(certificatePathSchema)).optional(),
+    GOOGLE_PLAY_KEY_PATH: jsonPathSchema.optional(),
     GOOGLE_PLAY_PUSH_ACCOUNT: z.email().optional(),
+    CLEANUP_SCHEDULE: scheduleSchema.default('30 7 * * *'),
+    BACKUP_SCHEDULE: scheduleSchema.default('0 8 * * *'),
+    SYNC_SCHEDULE: scheduleSchema.default('0 9 * * *'),
+    BACKUP_DIRECTORY: z.string().optional(),
+    ...syncSettingsSchema.shape,
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine(
@@ -61,8 +108,12 @@ export function parseSettings<Settings>(
   environment: NodeJS.ProcessEnv,
 ): Settings {
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(settings);
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  const result = schema.safeParse(settings, {
+    error: issue => (issue.input === undefined ? 'a value is required' : undefined),
+  });
+  if (!result.success) {
+    throw new OperationError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
   return result.data;
 }
 

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import http from 'node:http';
-import https from 'node:https';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import { createApp } from './app.ts';
 import { readIdentitySettings } from './auth/providers/identitySettings.ts';
 import { createStoreClients } from './billing/createStoreClients.ts';
@@ -11,6 +10,11 @@ import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
 import { createPhotoFetcher } from './market/photos/createPhotoFetcher.ts';
 import { openReportDependencies } from './openReportDependencies.ts';
+import { createServer, drainServer } from './operations/httpServer.ts';
+import { OperationError } from './operations/OperationError.ts';
+import { startScheduler } from './operations/startScheduler.ts';
+
+const CLI_PATH = fileURLToPath(new URL('cli.js', import.meta.url));
 
 function createDependencies(configuration: Configuration): AppDependencies {
   const { SMTP_USERNAME: user, SMTP_PASSWORD: pass } = configuration;
@@ -34,21 +38,44 @@ function createDependencies(configuration: Configuration): AppDependencies {
   };
 }
 
-function createServer(configuration: Configuration, listener: http.RequestListener): http.Server {
-  const { TLS_CERTIFICATE_PATH: certificatePath, TLS_KEY_PATH: keyPath } = configuration;
-  if (!certificatePath || !keyPath) return http.createServer(listener);
-  return https.createServer(
-    { cert: readFileSync(certificatePath), key: readFileSync(keyPath) },
-    listener,
-  );
+/** The listeners stay, because npm forwards a signal that its process group has also received. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
-function startServer(configuration: Configuration): void {
+async function runServer(configuration: Configuration): Promise<void> {
+  const stopSignal = waitForStopSignal();
   const dependencies = createDependencies(configuration);
+  const { appDatabase, catalog, logger } = dependencies;
   const server = createServer(configuration, createApp(dependencies));
-  server.listen(configuration.PORT, configuration.HOST, () => {
-    dependencies.logger.info({ address: server.address() }, 'Listening');
+  await once(server.listen(configuration.PORT, configuration.HOST), 'listening').catch(error => {
+    throw new OperationError(`cannot listen on HOST and PORT: ${error}`);
   });
+  logger.info({ address: server.address() }, 'Listening');
+
+  const schedulerController = new AbortController();
+  startScheduler(
+    {
+      'delete-expired': configuration.CLEANUP_SCHEDULE,
+      'create-backup': configuration.BACKUP_SCHEDULE,
+      sync: configuration.SYNC_SCHEDULE,
+    },
+    { cliPath: CLI_PATH, logger, signal: schedulerController.signal },
+  );
+
+  logger.info({ signal: await stopSignal }, 'Stopping');
+  schedulerController.abort();
+  await drainServer(server);
+  appDatabase.$client.close();
+  catalog.$client.close();
 }
 
-startServer(parseConfiguration(process.env));
+try {
+  await runServer(parseConfiguration(process.env));
+} catch (error) {
+  if (!(error instanceof OperationError)) throw error;
+  console.error(`error: ${error.message}`);
+  process.exitCode = 1;
+}
+// A stalled client or provider connection would otherwise keep the process alive.
+process.exit();

@@ -17,6 +17,7 @@ import { createEntitlementStore, type EntitlementStore } from './billing/entitle
 import type { AppDependencies } from './dependencies.ts';
 import { createLayoutStore, type LayoutStore } from './layouts/layoutStore.ts';
 import { createListingStore } from './market/listings/listingStore.ts';
+import { createSourceStatusReader, type SourceStatus } from './operations/sourceStatus.ts';
 import { createReportAccessPolicy, type ReportAccessPolicy } from './reports/reportAccessPolicy.ts';
 import {
   createReportHeaderService,
@@ -35,6 +36,7 @@ export interface Services {
   billing: BillingService;
   entitlements: EntitlementStore;
   layouts: LayoutStore;
+  listSourceStatuses: () => SourceStatus[];
   profiles: ProfileService;
   providerSignIn: ProviderSignInService;
   reportAccess: ReportAccessPolicy;
@@ -71,6 +73,7 @@ export function createServices(dependencies: AppDependencies): Services {
     billing: createBillingService(dependencies),
     deleteAccount: createAccountDeleter(dependencies),
     deletionLinks: createDeletionLinkService(dependencies, stores.users),
+    listSourceStatuses: createSourceStatusReader(dependencies),
     profiles,
     providerSignIn: createProviderSignInService({ ...dependencies, ...stores, signIn }),
     reportAccess,

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { magicLinks } from '../database/appSchema/auth.ts';
 import type { StoreDependencies } from '../dependencies.ts';
 import { ProblemError } from '../http/problems.ts';
@@ -26,6 +26,10 @@ export interface MagicLinkStore {
 }
 
 type MagicLink = typeof magicLinks.$inferSelect;
+
+export function buildStaleLinkFilter(now: Date): SQL {
+  return lte(magicLinks.createdAt, subHours(now, RETENTION_HOURS).toISOString());
+}
 
 export function createMagicLinkStore({ appDatabase, clock }: StoreDependencies): MagicLinkStore {
   function listLinksSince(email: string, startTime: Date): MagicLink[] {
@@ -113,8 +117,7 @@ export function createMagicLinkStore({ appDatabase, clock }: StoreDependencies):
     },
 
     deleteStaleLinks() {
-      const cutoffTime = subHours(clock(), RETENTION_HOURS).toISOString();
-      appDatabase.delete(magicLinks).where(lte(magicLinks.createdAt, cutoffTime)).run();
+      appDatabase.delete(magicLinks).where(buildStaleLinkFilter(clock())).run();
     },
   };
 }

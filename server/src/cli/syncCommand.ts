@@ -1,8 +1,9 @@
 import { Command } from 'commander';
+import { parseSettings, syncSettingsSchema } from '../configuration.ts';
 import { ImportError } from '../imports/ImportError.ts';
 import { syncFeeds } from '../market/feeds/syncFeeds.ts';
 import { openReportDependencies } from '../openReportDependencies.ts';
-import { listGovernmentSources, OFFICIAL_ORIGINS } from '../sync/governmentSources.ts';
+import { getGovernmentOrigins, listGovernmentSources } from '../sync/governmentSources.ts';
 import { type SyncOptions, type SyncResult, syncSources } from '../sync/syncSources.ts';
 import { createImportReporter } from './importReporter.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
@@ -22,7 +23,8 @@ export function createSyncCommand(): Command {
     .description('download and import every source that has changed; exits with 1 if any fails')
     .action(async () => {
       const dependencies = openReportDependencies(requireDataDirectory());
-      const sources = listGovernmentSources(OFFICIAL_ORIGINS);
+      const { SYNC_MIRROR_URL: mirrorUrl } = parseSettings(syncSettingsSchema, process.env);
+      const sources = listGovernmentSources(getGovernmentOrigins(mirrorUrl));
       const options: SyncOptions = {
         importOptions: createImportReporter(),
         onStart: ({ label }) => console.error(`${label}: downloading if changed`),

@@ -9,6 +9,7 @@ export const PROBLEM_TYPES = {
   unauthenticated: { status: 401, title: 'A valid session token is required.' },
   quotaExceeded: { status: 402, title: 'All free searches are used.' },
   reportAccessDenied: { status: 402, title: 'This report requires a search or a subscription.' },
+  tlsRequired: { status: 403, title: 'The request did not arrive over TLS.' },
   notFound: { status: 404, title: 'The resource does not exist.' },
   savedLimitReached: { status: 409, title: 'The limit of saved reports is reached.' },
   subscriptionInUse: { status: 409, title: 'The subscription belongs to another account.' },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { searches } from '../database/appSchema/searches.ts';
 import type { StoreDependencies } from '../dependencies.ts';
 import type { RecentSearch } from './recentSearchSchema.ts';
@@ -14,6 +14,17 @@ export interface SearchStore {
   hideSearch(userId: string, vin: string): void;
   hasUnexpiredSearch(userId: string, vin: string): boolean;
   listRecentSearches(userId: string): Omit<RecentSearch, 'isFreeToOpen'>[];
+}
+
+/** Matches the searches that neither grant access at `now` nor appear in a recent list. */
+export function buildStaleSearchFilter(now: Date): SQL {
+  return sql`
+    coalesce(${searches.accessExpiresAt}, '') <= ${now.toISOString()}
+    AND (NOT ${searches.isListed} OR ${searches.createdAt} < (
+      SELECT recent.created_at FROM searches AS recent
+      WHERE recent.user_id = ${searches.userId} AND recent.is_listed = 1
+      ORDER BY recent.created_at DESC LIMIT 1 OFFSET ${MAX_RECENT_SEARCHES - 1}
+    ))`;
 }
 
 export function createSearchStore({ appDatabase, clock }: StoreDependencies): SearchStore {

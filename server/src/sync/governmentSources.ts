@@ -11,11 +11,15 @@ import type { RemoteFile, RemoteSource } from './remoteSource.ts';
 
 export type GovernmentOrigins = Record<'vpic' | 'nhtsa' | 'epa', string>;
 
-export const OFFICIAL_ORIGINS: GovernmentOrigins = {
+const OFFICIAL_ORIGINS: GovernmentOrigins = {
   vpic: 'https://vpic.nhtsa.dot.gov',
   nhtsa: 'https://static.nhtsa.gov',
   epa: 'https://www.fueleconomy.gov',
 };
+
+export function getGovernmentOrigins(mirrorUrl: string | undefined): GovernmentOrigins {
+  return mirrorUrl ? { vpic: mirrorUrl, nhtsa: mirrorUrl, epa: mirrorUrl } : OFFICIAL_ORIGINS;
+}
 
 function createRemoteSource(
   source: FileSource,

@@ -1,7 +1,7 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { listSchema, parseSettings } from '../../configuration.ts';
+import { listSchema, parseSettings, privateKeyPathSchema } from '../../configuration.ts';
 
 /** Per request. An Apple sign-in makes two in a row, within the app's 15 s timeout. */
 export const PROVIDER_TIMEOUT_MS = 4000;
@@ -35,12 +35,12 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'expected 32 colon-separated hexadecimal bytes');
 
-const environmentSchema = z
+export const identitySettingsSchema = z
   .object({
     GOOGLE_CLIENT_IDS: listSchema.pipe(z.array(z.string().min(1))).optional(),
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_SIGN_IN_KEY_ID: z.string().optional(),
-    APPLE_SIGN_IN_KEY_PATH: z.string().optional(),
+    APPLE_SIGN_IN_KEY_PATH: privateKeyPathSchema.optional(),
     APPLE_SERVICES_ID: z.string().optional(),
     ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)).optional(),
   })
@@ -51,7 +51,9 @@ const environmentSchema = z
     'Apple sign-in requires APPLE_TEAM_ID, APPLE_SIGN_IN_KEY_ID and APPLE_SIGN_IN_KEY_PATH',
   );
 
-function readAppleSettings(settings: z.infer<typeof environmentSchema>): AppleSettings | undefined {
+function readAppleSettings(
+  settings: z.infer<typeof identitySettingsSchema>,
+): AppleSettings | undefined {
   const {
     APPLE_TEAM_ID: teamId,
     APPLE_SIGN_IN_KEY_ID: keyId,
@@ -69,7 +71,7 @@ function readAppleSettings(settings: z.infer<typeof environmentSchema>): AppleSe
 
 /** Apart from `parseConfiguration`, because `delete-user` needs these settings and no others. */
 export function readIdentitySettings(environment: NodeJS.ProcessEnv): IdentitySettings {
-  const settings = parseSettings(environmentSchema, environment);
+  const settings = parseSettings(identitySettingsSchema, environment);
   const clientIds = settings.GOOGLE_CLIENT_IDS;
   return {
     google: clientIds && { jwksUrl: GOOGLE_JWKS_URL, clientIds },
