@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { colors } from '../constants/theme';
 import { usePurchaseReconciliation } from '../hooks/useBilling';
 import { CompareScreen } from '../screens/CompareScreen';
+import { ChecklistScreen } from '../screens/ChecklistScreen';
 import { DecodeScreen } from '../screens/DecodeScreen';
 import { ListingsScreen } from '../screens/ListingsScreen';
 import { MarketScreen } from '../screens/MarketScreen';
 import { ModuleLayoutScreen } from '../screens/ModuleLayoutScreen';
+import { OfferScreen } from '../screens/OfferScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { OwnershipScreen } from '../screens/OwnershipScreen';
 import { ReportScreen } from '../screens/ReportScreen';
@@ -44,6 +46,8 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="Ownership" component={OwnershipScreen} />
         <Stack.Screen name="Decode" component={DecodeScreen} />
+        <Stack.Screen name="Offer" component={OfferScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Sticker" component={StickerScreen} />
         <Stack.Screen
           name="Paywall"

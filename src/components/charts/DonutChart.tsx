@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, type Tone } from '../../constants/theme';
+import { type ColorName, colors } from '../../constants/theme';
 import { sumValues } from '../../utils/math';
 import { Column } from '../Column';
 import { Row } from '../Row';
@@ -14,7 +14,7 @@ const DIAMETER = RADIUS * 2;
 export interface DonutSlice {
   label: string;
   count: number;
-  tone: Tone;
+  tone: ColorName;
 }
 
 const layOutSlices = pie<DonutSlice>()
@@ -28,11 +28,18 @@ const getSlicePath = arc<PieArcDatum<DonutSlice>>()
 
 interface DonutChartProps {
   slices: DonutSlice[];
+  /** Makes the ring show progress: this part is unfilled and left out of the total. */
+  remainder?: Omit<DonutSlice, 'tone'>;
 }
 
-/** A ring around the total, with a legend that states each count. Empty slices are left out. */
-export function DonutChart({ slices }: DonutChartProps): ReactElement {
-  const filledSlices = slices.filter(slice => slice.count > 0);
+/** A ring around the total, with a legend that states each count. */
+export function DonutChart({ slices, remainder }: DonutChartProps): ReactElement {
+  const allSlices: DonutSlice[] = remainder
+    ? [...slices, { ...remainder, tone: 'outlineStrong' }]
+    : slices;
+  const filledSlices = allSlices.filter(slice => slice.count > 0);
+  // A progress legend keeps its empty rows, so that the layout does not shift as counts change.
+  const legendSlices = remainder ? allSlices : filledSlices;
   return (
     <Row gap={18}>
       <View aria-hidden style={styles.ring}>
@@ -51,11 +58,11 @@ export function DonutChart({ slices }: DonutChartProps): ReactElement {
           ))}
         </Svg>
         <Text preset="numericLarge" maxFontSizeMultiplier={1}>
-          {sumValues(filledSlices.map(slice => slice.count))}
+          {sumValues(slices.map(slice => slice.count))}
         </Text>
       </View>
       <Column fill gap={6}>
-        {filledSlices.map(({ label, count, tone }) => (
+        {legendSlices.map(({ label, count, tone }) => (
           <Row key={label} accessible gap={8}>
             <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
             <Text fill preset="bodyBold">

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Images from 'lucide-react-native/icons/images';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import Printer from 'lucide-react-native/icons/printer';
@@ -17,6 +19,8 @@ const DETAIL_SCREENS: { route: DetailRoute; icon: LucideIcon }[] = [
   { route: 'Ownership', icon: Wallet },
   { route: 'Decode', icon: ListTree },
   { route: 'Listings', icon: Images },
+  { route: 'Offer', icon: Handshake },
+  { route: 'Checklist', icon: ClipboardCheck },
   { route: 'Sticker', icon: Printer },
 ];
 

@@ -1,3 +1,4 @@
+import { inspectionChecklistModule } from '../checklist/inspectionChecklistModule';
 import { powertrainModule } from '../decode/powertrainModule';
 import { specificationsModule } from '../decode/specificationsModule';
 import { vinBreakdownModule } from '../decode/vinBreakdownModule';
@@ -12,6 +13,7 @@ import { localValueModule } from '../market/localValueModule';
 import { marketSummaryModule } from '../market/marketSummaryModule';
 import { nationalValueModule } from '../market/nationalValueModule';
 import { priceCheckModule } from '../market/priceCheckModule';
+import { offerGuideModule } from '../offer/offerGuideModule';
 import { depreciationModule } from '../ownership/depreciationModule';
 import { fuelCostModule } from '../ownership/fuelCostModule';
 import { insuranceModule } from '../ownership/insuranceModule';
@@ -40,7 +42,9 @@ export const MODULE_REGISTRY = {
   specifications: specificationsModule,
   fuelEconomy: fuelEconomyModule,
   payment: paymentModule,
+  offerGuide: offerGuideModule,
   complaints: complaintsModule,
+  inspectionChecklist: inspectionChecklistModule,
   marketSummary: marketSummaryModule,
   nationalValue: nationalValueModule,
   warranty: warrantyModule,

@@ -1,0 +1,50 @@
+import { formatCount, formatDate, formatDollars, formatMiles } from '../format';
+import type { OfferEvidence, TalkingPoint } from './talkingPoint';
+
+const MIN_DAYS_LISTED = 30;
+
+/** Counts only listings that are no older and have no more miles, so that a lower price is comparable. */
+export function findComparablesPoint({
+  market,
+  askingPrice,
+  enteredMileage,
+  modelYear,
+}: OfferEvidence): TalkingPoint | null {
+  if (!market || askingPrice === null || enteredMileage === null) return null;
+
+  const cheaperListings = market.comparables
+    .filter(
+      ({ price, mileage, year }) =>
+        price < askingPrice && mileage <= enteredMileage && year >= modelYear,
+    )
+    .sort((first, second) => first.price - second.price);
+  const [cheapest] = cheaperListings;
+  if (!cheapest) return null;
+
+  const name = [cheapest.year, cheapest.trim].filter(Boolean).join(' ');
+  return {
+    kind: 'comparables',
+    title: `${formatCount(cheaperListings.length, 'cheaper listing')} nearby`,
+    evidence: `${cheapest.dealerName ?? 'A dealer'}, ${formatMiles(cheapest.distanceMi)} away, asks ${formatDollars(cheapest.price)} for a ${name} with ${formatMiles(cheapest.mileage)}.`,
+  };
+}
+
+export function findDaysListedPoint({ listings }: OfferEvidence): TalkingPoint | null {
+  const listing = listings?.currentListing;
+  if (!listing || listing.daysListed < MIN_DAYS_LISTED) return null;
+  return {
+    kind: 'daysListed',
+    title: `Listed for ${formatCount(listing.daysListed, 'day')}`,
+    evidence: `${listing.source} has had it since ${formatDate(listing.listedAt)}.`,
+  };
+}
+
+export function findPriceCutsPoint({ listings }: OfferEvidence): TalkingPoint | null {
+  const listing = listings?.currentListing;
+  if (!listing || listing.totalPriceCut === 0) return null;
+  return {
+    kind: 'priceCuts',
+    title: `${formatCount(listing.priceCutCount, 'price cut')} so far`,
+    evidence: `${listing.source} has come down ${formatDollars(listing.totalPriceCut)} from the first price we saw.`,
+  };
+}
