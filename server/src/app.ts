@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAppLinksRouter } from './auth/createAppLinksRouter.ts';
@@ -37,6 +38,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRateLimiter(rateLimits.requestsPerMinute));
   app.use('/auth', createRateLimiter(rateLimits.authRequestsPerMinute));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use(compression());
 
   app.use(createRouter(ROUTES, services));
   app.use(createAppLinksRouter(dependencies.identity));
