@@ -7,10 +7,21 @@ const CHECKPOINT_RETRY_DELAY_MS = 60_000;
 
 /** The WAL holds earlier versions of the pages that `secure_delete` has overwritten. */
 function truncateWriteAheadLog(database: Database): void {
-  if (!database.$client.open) return;
-  const isBusy = database.$client.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
-  // A reader in another process, such as a backup, blocks the truncation.
-  if (isBusy) setTimeout(() => truncateWriteAheadLog(database), CHECKPOINT_RETRY_DELAY_MS).unref();
+  const connection = database.$client;
+  if (!connection.open) return;
+
+  // A reader in another process, such as a backup, blocks the truncation. Waiting for it would
+  // stall every request, so the truncation is retried later instead.
+  const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true });
+  connection.pragma('busy_timeout = 0');
+  try {
+    const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+    if (isBusy) {
+      setTimeout(() => truncateWriteAheadLog(database), CHECKPOINT_RETRY_DELAY_MS).unref();
+    }
+  } finally {
+    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+  }
 }
 
 /** Deletes the user's row, which cascades to every table with `ownerColumns`. */

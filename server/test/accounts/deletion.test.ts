@@ -63,7 +63,6 @@ test('leaves the id, email and subject in neither the database file nor its WAL'
 test('truncates the WAL later when a reader blocks the checkpoint', async () => {
   const { server, client, identifiers } = await createFullAccount();
   const reader = new Sqlite(server.appDatabase.$client.name).exec('BEGIN; SELECT * FROM users');
-  server.appDatabase.$client.pragma('busy_timeout = 0');
   vi.useFakeTimers({ toFake: ['setTimeout'] });
   onTestFinished(() => {
     vi.useRealTimers();
