@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { STUB_HEADER, STUB_PROFILE, STUB_VIN } from '../dev/stubApi/fixtures';
 import { failWith } from '../dev/stubApi/routes';
@@ -56,6 +57,12 @@ function advanceClockByOneDay() {
   jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 24 * 60 * 60_000);
 }
 
+function returnToForeground(time: number) {
+  jest.spyOn(Date, 'now').mockReturnValue(time);
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+}
+
 beforeEach(async () => {
   await services.secureStorage.writeSession({ userId: STUB_PROFILE.id, sessionToken: 'token' });
   await restoreAccount();
@@ -70,8 +77,34 @@ test('SECTION_NAMES includes every section, so that a downloaded report is compl
   expect(SECTION_NAMES).toEqual(expect.arrayContaining(Object.keys(STUB_SECTIONS)));
 });
 
-test('makes no request on a cold start with 50 fresh reports', async () => {
+test('requests only the tracked sections on a cold start with 50 fresh reports', async () => {
   await syncAndRestart({ savedVins: FIFTY_VINS });
+
+  expect(await syncReports({ savedVins: FIFTY_VINS })).toEqual(Array(50).fill(RECALLS_ROUTE));
+});
+
+test('makes no request in the second sync after a launch', async () => {
+  await syncAndRestart();
+  await syncReports();
+
+  expect(await syncReports()).toEqual([]);
+});
+
+test('requests recalls and listings after a return to the foreground', async () => {
+  await syncReports({ sectionNames: SECTION_NAMES });
+
+  returnToForeground(Date.now() + 60_000);
+
+  expect(await syncReports()).toEqual([RECALLS_ROUTE, 'get /report/{vin}/listings']);
+});
+
+test('does not check 50 reports twice within 20 seconds', async () => {
+  const checkTime = Date.now();
+  returnToForeground(checkTime);
+  jest.spyOn(Date, 'now').mockReturnValue(checkTime + 1);
+  await syncReports({ savedVins: FIFTY_VINS });
+
+  returnToForeground(checkTime + 19_000);
 
   expect(await syncReports({ savedVins: FIFTY_VINS })).toEqual([]);
 });
@@ -104,7 +137,7 @@ test('refreshes a report that is one day old', async () => {
 });
 
 test('refreshes only the sections that read a changed ZIP', async () => {
-  await syncAndRestart();
+  await syncReports();
 
   expect(await syncReports({ zip: '94103' })).toEqual([HEADER_ROUTE, MARKET_ROUTE]);
 });

@@ -1,7 +1,12 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '../context/SessionContext';
-import { type CachedSection, getSectionQuery, isOutdated } from '../services/account/sectionQuery';
+import {
+  type CachedSection,
+  getSectionQuery,
+  isOutdated,
+  type SectionParameters,
+} from '../services/account/sectionQuery';
 import type { SectionName } from '../services/api/sectionTypes';
 import { useProfile } from './useProfile';
 import { useVehicle } from './useReportHeader';
@@ -14,6 +19,12 @@ interface SectionQueries {
   outdatedQueries: UseQueryResult<CachedSection>[];
 }
 
+export function useSectionParameters(vin: string): SectionParameters {
+  const zip = useProfile(profile => profile.zip).data ?? undefined;
+  const mileage = useReportInput(vin, 'mileage')[0] ?? undefined;
+  return { zip, mileage };
+}
+
 /** Requests the sections `names`, and again whenever the ZIP or mileage that they read changes. */
 export function useSectionQueries(
   vin: string,
@@ -21,8 +32,7 @@ export function useSectionQueries(
   { retryOnMount = false } = {},
 ): SectionQueries {
   const { api } = useAccount();
-  const zip = useProfile(profile => profile.zip).data ?? undefined;
-  const mileage = useReportInput(vin, 'mileage')[0] ?? undefined;
+  const { zip, mileage } = useSectionParameters(vin);
   // The header holds the mileage, so an earlier request would have to be repeated.
   const hasHeader = useVehicle(vin).data !== undefined;
 

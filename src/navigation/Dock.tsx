@@ -21,10 +21,12 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
           const focused = index === state.index;
           const color = focused ? 'accent' : 'neutral';
           const options = descriptors[route.key]?.options;
+          const badge = options?.tabBarBadge;
           return (
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={badge === undefined ? undefined : `${route.name}, ${badge} updated`}
               aria-selected={focused}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
@@ -33,6 +35,13 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
               <Text preset="smallBold" color={color} numberOfLines={1}>
                 {route.name}
               </Text>
+              {badge !== undefined && (
+                <View style={styles.badge}>
+                  <Text preset="smallBold" color="onAccent" align="center">
+                    {badge}
+                  </Text>
+                </View>
+              )}
             </Touchable>
           );
         })}
@@ -69,6 +78,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    minWidth: 17,
+    marginLeft: 4,
+    paddingHorizontal: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.error,
+  },
   scanButton: {
     width: sizes.dock,
     height: sizes.dock,

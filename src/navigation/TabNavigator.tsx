@@ -3,6 +3,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
+import { useUpdatedReportCount } from '../hooks/useReportUpdates';
 import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SavedScreen } from '../screens/SavedScreen';
@@ -12,6 +13,7 @@ import type { TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
+  const updatedReportCount = useUpdatedReportCount();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <Dock {...props} />}>
       <Tab.Screen
@@ -22,7 +24,10 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Saved"
         component={SavedScreen}
-        options={{ tabBarIcon: ({ color, size }) => <Bookmark color={color} size={size} /> }}
+        options={{
+          tabBarIcon: ({ color, size }) => <Bookmark color={color} size={size} />,
+          tabBarBadge: updatedReportCount || undefined,
+        }}
       />
       <Tab.Screen
         name="Account"

@@ -12,6 +12,7 @@ import { VehicleScreen } from '../components/report/VehicleScreen';
 import { Row } from '../components/Row';
 import { RecallAdvisories } from '../components/safety/RecallAdvisories';
 import { SaveButton } from '../components/saved/SaveButton';
+import { UpdatesCard } from '../components/saved/UpdatesCard';
 import { ScreenList } from '../components/ScreenScroll';
 import { SectionHeading } from '../components/SectionHeading';
 import { useModuleLayout } from '../hooks/useModuleLayout';
@@ -56,6 +57,7 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
             ListHeaderComponent={
               <Column>
                 <RecallAdvisories vin={vin} />
+                <UpdatesCard key={vin} vin={vin} />
                 <VehicleCard vehicle={vehicle} />
                 <Row>
                   <MileageTile vin={vin} />

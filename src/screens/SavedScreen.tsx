@@ -7,6 +7,7 @@ import { SavedReportRow } from '../components/saved/SavedReportRow';
 import { Screen } from '../components/Screen';
 import { ScreenList } from '../components/ScreenScroll';
 import { TabHeading } from '../components/TabHeading';
+import { useAccount } from '../context/SessionContext';
 import { useSavedReports } from '../hooks/useSavedReports';
 import { API_LIMITS } from '../services/api/generated/limits';
 
@@ -15,6 +16,12 @@ const MAX_SAVED_REPORTS = API_LIMITS.SavedReportList.savedReports.maxItems;
 export function SavedScreen(): ReactElement {
   const { data: savedReports = [], dataUpdatedAt, isRefetchError, refetch } = useSavedReports();
   const savedCount = savedReports.length;
+  const { requestUpdateCheck } = useAccount();
+
+  function refreshList(): Promise<unknown> {
+    requestUpdateCheck();
+    return refetch();
+  }
 
   return (
     <Screen>
@@ -23,7 +30,7 @@ export function SavedScreen(): ReactElement {
         data={savedReports}
         keyExtractor={report => report.vin}
         renderItem={({ item }) => <SavedReportRow savedReport={item} />}
-        onRefresh={refetch}
+        onRefresh={refreshList}
         ListEmptyComponent={SavedPlaceholder}
         ListHeaderComponent={
           <Column gap={6}>

@@ -1,35 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCachedSectionData } from '../../hooks/useCachedSectionData';
+import { useCurrentValuation } from '../../hooks/useCurrentValuation';
 import { useVehicle } from '../../hooks/useReportHeader';
 import { useReportInput } from '../../hooks/useReportInput';
 import { useVehicleImage } from '../../hooks/useVehicleImage';
-import { formatDate, formatMiles, formatOptional, joinDetails } from '../../utils/format';
+import {
+  formatDate,
+  formatDollars,
+  formatMiles,
+  formatOptional,
+  joinDetails,
+} from '../../utils/format';
+import { listHighlights } from '../../utils/highlights';
+import { findOdometerWarning } from '../../utils/market/mileageCheck';
 import { formatVehicleName } from '../../utils/vehicleNames';
 import { Row } from '../Row';
+import { UpdateBadges } from '../saved/UpdateBadges';
 import { Text } from '../Text';
 import { VehicleRow, type VehicleRowProps } from '../vehicle/VehicleRow';
 
-interface ReportRowProps extends Omit<VehicleRowProps, 'image' | 'captions'> {
+interface ReportRowProps extends Omit<VehicleRowProps, 'image' | 'captions' | 'children'> {
   vin: string;
-  /** When the report was searched or saved. */
+  /** When the report was searched or saved. It stands in for a missing value or highlight. */
   date: string;
 }
 
-/** A recent or saved report in a list. `children` follow the date on the bottom line. */
-export function ReportRow({ vin, date, children, ...rowProps }: ReportRowProps): ReactElement {
+/** A recent or saved report in a list. It shows what is cached and requests no section. */
+export function ReportRow({ vin, date, ...rowProps }: ReportRowProps): ReactElement {
   const vehicle = useVehicle(vin).data;
   const [mileage] = useReportInput(vin, 'mileage');
-  const caption = joinDetails([vehicle?.displayTrim, formatOptional(mileage, formatMiles)]);
+  const valuation = useCurrentValuation(vin);
+  const listings = useCachedSectionData(vin, 'listings');
+  const [highlight] = listHighlights({
+    odometerWarning: listings && findOdometerWarning(listings, mileage),
+    verdict: valuation?.verdict,
+    recalls: useCachedSectionData(vin, 'recalls'),
+    safetyRatings: useCachedSectionData(vin, 'safetyRatings'),
+  });
+
+  const mileageText = formatOptional(mileage, formatMiles) ?? (valuation && 'Miles assumed');
+  const caption = joinDetails([mileageText, vehicle?.displayTrim]);
   const vehicleName = vehicle ? formatVehicleName(vehicle) : '';
   const captions = [vehicleName === rowProps.title ? '' : vehicleName, caption || vin];
 
   return (
     <VehicleRow image={useVehicleImage(vin)} captions={captions} {...rowProps}>
-      <Row wrap rowGap={4} style={styles.bottomLine}>
-        <Text preset="caption" color="foregroundMuted">
-          {formatDate(date, 'monthAndDay')}
-        </Text>
-        {children}
+      <UpdateBadges vin={vin} />
+      <Row wrap gap={8} rowGap={0} justify="space-between" style={styles.bottomLine}>
+        {valuation && <Text preset="numeric">{formatDollars(valuation.retail)}</Text>}
+        {!(valuation && highlight) && (
+          <Text preset="caption" color="foregroundMuted">
+            {formatDate(date, 'monthAndDay')}
+          </Text>
+        )}
+        {highlight && (
+          <Text preset="caption" color={highlight.tone}>
+            {highlight.label}
+          </Text>
+        )}
       </Row>
     </VehicleRow>
   );

@@ -9,6 +9,7 @@ import { cardSurface } from '../Card';
 import { Column } from '../Column';
 import { Text } from '../Text';
 import { VehicleImage } from '../vehicle/VehicleImage';
+import { HighlightChips } from './HighlightChips';
 
 interface VehicleCardProps {
   vehicle: Vehicle;
@@ -39,6 +40,7 @@ export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
         <Text preset="caption" color="foregroundMuted">
           {joinDetails([vehicle.engine, vehicle.drivetrain, vehicle.bodyStyle])}
         </Text>
+        <HighlightChips vin={vehicle.vin} />
       </Column>
     </View>
   );

@@ -5,6 +5,7 @@ import type { ReportHeader } from '../api/generated/schema';
 import type { SectionName } from '../api/sectionTypes';
 import type { AccountStorage } from './accountStorage';
 import { getHeaderQuery } from './headerQuery';
+import { TRACKED_SECTIONS } from './openUpdateTracker';
 import type { QueryDefinition } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 import { readStoredData } from './queryStorage';
@@ -85,5 +86,20 @@ export async function downloadReport(
   const parameters = { zip: options.zip, mileage: header.inputs.mileage ?? undefined };
   for (const name of staleNames) {
     await downloadQuery(queryClient, getSectionQuery(api, vin, name, parameters));
+  }
+}
+
+/** Fetches again each stored section in `TRACKED_SECTIONS` that is no newer than `checkTime`. */
+export async function refreshTrackedSections(
+  { api, queryClient, storage }: CacheDependencies,
+  vin: string,
+  checkTime: number,
+): Promise<void> {
+  for (const name of TRACKED_SECTIONS) {
+    const query = getSectionQuery(api, vin, name, {});
+    const cached =
+      queryClient.getQueryData<CachedSection>(query.queryKey) ??
+      (await readStoredData<CachedSection>(storage, query.queryKey));
+    if (cached && cached.fetchedAt <= checkTime) await downloadQuery(queryClient, query);
   }
 }

@@ -7,6 +7,7 @@ import { createPersistedQueryClient } from './createQueryClient';
 import { createReportSync, type ReportSync } from './createReportSync';
 import { type Deletion, type InputEdit, sendDeletion, sendInputEdit, sendLayout } from './edits';
 import { openOutbox, type Outbox } from './openOutbox';
+import { openUpdateTracker, type UpdateTracker } from './openUpdateTracker';
 
 /** Everything on the device that belongs to the signed-in user. */
 export interface Account {
@@ -21,6 +22,8 @@ export interface Account {
   sendAllEdits: () => Promise<unknown>;
   hasUnsentEdits: () => boolean;
   syncReports: ReportSync['syncReports'];
+  requestUpdateCheck: ReportSync['requestUpdateCheck'];
+  updateTracker: UpdateTracker;
   /** Stops background work and releases memory. Stored data is kept. */
   close: () => void;
 }
@@ -39,7 +42,8 @@ export async function openAccount(
   const api = createApiClient(apiUrl, { sessionToken, onUnauthenticated });
   const storage = createAccountStorage(userId, onWriteFailed);
   const queryClient = createPersistedQueryClient(storage);
-  const reportSync = createReportSync({ api, queryClient, storage });
+  const updateTracker = await openUpdateTracker(storage, queryClient);
+  const reportSync = createReportSync({ api, queryClient, storage }, updateTracker);
 
   function openAccountOutbox<Edit>(
     storageKey: string,
@@ -69,9 +73,12 @@ export async function openAccount(
     hasUnsentEdits: () =>
       Object.values(outboxes).some(outbox => Object.keys(outbox.store.getState()).length > 0),
     syncReports: reportSync.syncReports,
+    requestUpdateCheck: reportSync.requestUpdateCheck,
+    updateTracker,
     close() {
       for (const outbox of Object.values(outboxes)) outbox.close();
       reportSync.close();
+      updateTracker.close();
       queryClient.clear();
     },
   };

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { hasErrorStatus } from '../api/ApiError';
 import type { AccountStorage } from './accountStorage';
+import { openPersistedStore } from './openPersistedStore';
 
 const DEBOUNCE_DELAY_MS = 400;
 const RETRY_DELAY_MS = 30_000;
@@ -31,14 +31,7 @@ interface OutboxOptions<Edit> {
 }
 
 export async function openOutbox<Edit>(options: OutboxOptions<Edit>): Promise<Outbox<Edit>> {
-  const store = createStore(
-    persist((): Record<string, Edit> => ({}), {
-      name: options.storageKey,
-      storage: createJSONStorage(() => options.storage),
-      skipHydration: true,
-    }),
-  );
-  await store.persist.rehydrate();
+  const store = await openPersistedStore<Edit>(options.storage, options.storageKey);
 
   const deferredKeys = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;

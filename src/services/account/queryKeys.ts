@@ -14,4 +14,5 @@ export const queryKeys = {
   getReportKey: (vin: string) => ['report', vin],
   getHeaderKey: (vin: string) => ['report', vin, 'header'],
   getSectionKey: (vin: string, name: SectionName) => ['report', vin, name],
+  getStoredSectionKey: (vin: string, name: SectionName) => ['storedSection', vin, name],
 };

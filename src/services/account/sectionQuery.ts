@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/createApiClient';
-import type { Section, SectionName } from '../api/sectionTypes';
+import type { Section, SectionData, SectionName } from '../api/sectionTypes';
 import type { QueryDefinition } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 
@@ -28,6 +28,15 @@ function selectParameters(name: SectionName, parameters: SectionParameters): Sec
 export function isOutdated(cached: CachedSection, currentParameters: SectionParameters): boolean {
   const { zip, mileage } = selectParameters(cached.name, currentParameters);
   return cached.parameters.zip !== zip || cached.parameters.mileage !== mileage;
+}
+
+/** Returns the data of `cached`, or null unless it is an available section `name`. */
+export function getSectionData<Name extends SectionName>(
+  cached: CachedSection,
+  name: Name,
+): SectionData[Name] | null {
+  if (cached.name !== name || cached.section.status !== 'available') return null;
+  return cached.section.data as SectionData[Name];
 }
 
 export function getSectionQuery(

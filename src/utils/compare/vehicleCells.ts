@@ -2,6 +2,7 @@ import { formatCompact, formatInteger, joinDetails } from '../format';
 import { formatEpaRange, getEpaRange, UNIT_LABELS } from '../fuelEconomy';
 import { formatDuration } from '../ownership/formatOwnership';
 import { DEFAULT_MILES_PER_YEAR } from '../ownership/projection';
+import { isCoverageEstimated } from '../ownership/warranty';
 import { getOverallStars } from '../safety/overallStars';
 import { hasAdvisory } from '../safety/recalls';
 import type { ComparedVehicle } from './ComparedVehicle';
@@ -59,14 +60,12 @@ export function getWarrantyCell({ warranty }: ComparedVehicle): ComparisonCell |
     return { text: 'Expired', note, scoreRange: createExactRange(-1) };
   }
 
-  const isEstimated =
-    coverage.isAssumed || warranty.isMileageAssumed || warranty.inServiceDate.source === 'assumed';
   const monthsToMileageLimit = ((milesLeft ?? Infinity) / DEFAULT_MILES_PER_YEAR) * 12;
   return {
     text: formatDuration(monthsLeft),
     note: joinDetails([
       milesLeft !== null && `or ${formatCompact(milesLeft)} mi`,
-      isEstimated && 'Estimated',
+      isCoverageEstimated(coverage, warranty) && 'Estimated',
     ]),
     scoreRange: createExactRange(Math.floor(Math.min(monthsLeft, monthsToMileageLimit))),
   };

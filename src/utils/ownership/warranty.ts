@@ -87,6 +87,14 @@ export function getWarrantyStatus(terms: WarrantyCoverage[], usage: WarrantyUsag
   };
 }
 
+/** Returns true when what is left of `coverage` rests on an assumed term, mileage or sale date. */
+export function isCoverageEstimated(
+  coverage: CoverageStatus,
+  { isMileageAssumed, inServiceDate }: WarrantyStatus,
+): boolean {
+  return coverage.isAssumed || isMileageAssumed || inServiceDate.source === 'assumed';
+}
+
 /** Returns the unused shares of the time and mileage limits, from 0 to 1. */
 export function getRemainingShares({ status, term, monthsLeft, milesLeft }: CoverageStatus): {
   time: number;

@@ -1,0 +1,36 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useUnviewedUpdates } from '../../hooks/useReportUpdates';
+import { formatCount, formatDollars } from '../../utils/format';
+import { Pill } from '../Pill';
+import { Row } from '../Row';
+
+interface UpdateBadgesProps {
+  vin: string;
+}
+
+export function UpdateBadges({ vin }: UpdateBadgesProps): ReactElement | null {
+  const updates = useUnviewedUpdates(vin);
+  if (!updates) return null;
+
+  const { newRecalls, priceDrop } = updates;
+  return (
+    <Row wrap gap={6}>
+      {newRecalls.length > 0 && (
+        <Pill
+          icon={TriangleAlert}
+          tone="error"
+          label={formatCount(newRecalls.length, 'new recall')}
+        />
+      )}
+      {priceDrop && (
+        <Pill
+          icon={TrendingDown}
+          tone="success"
+          label={`Price cut ${formatDollars(priceDrop.amount)}`}
+        />
+      )}
+    </Row>
+  );
+}
