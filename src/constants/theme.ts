@@ -38,6 +38,8 @@ export const printColors = {
   foregroundMuted: '#4A4F5A',
   header: '#0F2547',
   headerAccent: '#8CC4FF',
+  tile: '#EBF0F7',
+  alert: '#B3122E',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -5,13 +5,13 @@ import { Column } from '../components/Column';
 import { NoModules } from '../components/layout/NoModules';
 import { DetailChips } from '../components/report/DetailChips';
 import { ModuleFrame } from '../components/report/ModuleFrame';
+import { ReportActions } from '../components/report/ReportActions';
 import { AskingPriceTile, MileageTile } from '../components/report/ReportInputTiles';
 import { ReportLoader } from '../components/report/ReportLoader';
 import { VehicleCard } from '../components/report/VehicleCard';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { Row } from '../components/Row';
 import { RecallAdvisories } from '../components/safety/RecallAdvisories';
-import { SaveButton } from '../components/saved/SaveButton';
 import { UpdatesCard } from '../components/saved/UpdatesCard';
 import { ScreenList } from '../components/ScreenScroll';
 import { SectionHeading } from '../components/SectionHeading';
@@ -37,7 +37,7 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
       vin={vin}
       title={isTitleShown ? vehicleName : undefined}
       subtitle={vin}
-      actions={<SaveButton vin={vin} />}
+      actions={<ReportActions vin={vin} />}
     >
       {vehicle => (
         <>

@@ -69,7 +69,7 @@ function joinPhrases(phrases: (string | null)[]): string {
   return phrases.filter(Boolean).join(', ');
 }
 
-function listSpecifications(vehicle: Vehicle): string[] {
+export function listSpecifications(vehicle: Vehicle): string[] {
   const { engine, horsepower, powertrain, drivetrain, bodyStyle, doorCount, seatCount } = vehicle;
   return [
     joinPhrases([engine, formatOptional(horsepower, value => `${formatInteger(value)} hp`)]),
@@ -86,7 +86,10 @@ function listSpecifications(vehicle: Vehicle): string[] {
   ].flatMap(line => line || []);
 }
 
-function listFuelFigures({ configuration, candidates }: ResolvedFuelEconomy): StickerFigure[] {
+export function listFuelFigures({
+  configuration,
+  candidates,
+}: ResolvedFuelEconomy): StickerFigure[] {
   function createFigure(
     label: string,
     selectValue: (candidate: EpaConfiguration) => number | null | undefined,
@@ -108,7 +111,7 @@ function listFuelFigures({ configuration, candidates }: ResolvedFuelEconomy): St
   ].filter(figure => figure !== null);
 }
 
-function listRatings(ratings: SafetyRatings): StickerRating[] {
+export function listRatings(ratings: SafetyRatings): StickerRating[] {
   return RATING_FIELDS.map(({ field, label }) => {
     const isVarying = ratings.variants.some(variant => variant[field] !== null);
     return { label, value: ratings[field] ?? (isVarying ? 'Varies by version' : 'Not rated') };
