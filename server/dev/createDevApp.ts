@@ -11,6 +11,7 @@ import { defineFaultRoute, defineMailRoute, defineStatusRoute, QUOTA_ROUTE } fro
 import { defineIdentityRoute } from './identity/defineIdentityRoute.ts';
 import type { LocalIssuer } from './identity/startLocalIssuer.ts';
 import type { Mailbox } from './mailbox.ts';
+import { defineRecallsRoute } from './recallsRoute.ts';
 import { createFaultRouter, type SectionFaults } from './sectionFaults.ts';
 
 /** Wraps the API with the `/dev` routes, fault injection and the browser preview's headers. */
@@ -29,6 +30,7 @@ export function createDevApp(
     defineFaultRoute(faults),
     defineReceiptRoute(localStores),
     defineTierRoute(dependencies),
+    defineRecallsRoute(dependencies.catalog),
     QUOTA_ROUTE,
   ];
 

@@ -71,8 +71,12 @@ const RECALLS: [campaignNumber: string, SampleName, keyof typeof DEFECTS, report
   ['SAMPLE019', 'accord2003', 'steeringHose', '20080401'],
 ];
 
-export function formatSampleRecalls(period: RecallPeriod): string {
-  const records = RECALLS.map(([campaignNumber, sampleName, defect, reportDate]) => ({
+/** `extraRecallModel` gets one more campaign, as a later edition of the file would give it. */
+export function formatSampleRecalls(period: RecallPeriod, extraRecallModel?: SampleName): string {
+  const recalls: typeof RECALLS = extraRecallModel
+    ? [...RECALLS, ['SAMPLE999', extraRecallModel, 'fuelPump', '20261215']]
+    : RECALLS;
+  const records = recalls.map(([campaignNumber, sampleName, defect, reportDate]) => ({
     campaignNumber,
     reportDate,
     productType: 'V',

@@ -6,6 +6,7 @@ import type { Database } from '../../../src/database/openDatabase.ts';
 import { importPaths } from '../../../src/imports/importPaths.ts';
 import { formatSampleComplaints } from './sampleComplaints.ts';
 import { formatSampleInvestigations } from './sampleInvestigations.ts';
+import type { SampleName } from './sampleModels.ts';
 import { formatSampleRecalls } from './sampleRecalls.ts';
 
 const CSV_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
@@ -14,10 +15,13 @@ const CSV_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
  * Imports the sample files of each source that has no real data. The flat files are generated,
  * because their thousands of mostly blank, unlabeled fields cannot be maintained by hand.
  */
-export async function seedGovernmentData(catalog: Database): Promise<void> {
+export async function seedGovernmentData(
+  catalog: Database,
+  extraRecallModel?: SampleName,
+): Promise<void> {
   const flatFiles = {
     'FLAT_RCL_PRE_2010.txt': formatSampleRecalls('PRE_2010'),
-    'FLAT_RCL_POST_2010.txt': formatSampleRecalls('POST_2010'),
+    'FLAT_RCL_POST_2010.txt': formatSampleRecalls('POST_2010', extraRecallModel),
     'FLAT_CMPL.txt': formatSampleComplaints(),
     'FLAT_INV.txt': formatSampleInvestigations(),
   };
