@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, getTintStyle, radii } from '../constants/theme';
@@ -45,6 +46,7 @@ export function RadioRow({
         )}
       </Column>
       {isSelected && <Check size={18} color={colors.accent} />}
+      {!isSelected && role === 'checkbox' && <Square size={18} color={colors.neutral} />}
     </Touchable>
   );
 }

@@ -58,5 +58,5 @@ export function CompareScreen({ route }: StackScreenProps<'Compare'>): ReactElem
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
-  stickyHeader: { backgroundColor: colors.background },
+  stickyHeader: { paddingBottom: 6, backgroundColor: colors.background },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOdometerWarning } from '../../hooks/useOdometerWarning';
@@ -35,7 +36,7 @@ export function HighlightChips({ vin }: HighlightChipsProps): ReactElement | nul
             key={moduleKey}
             label={label}
             tone={tone}
-            icon={icon}
+            icon={tone === 'neutral' ? Info : icon}
             accessibilityHint={`Opens ${detailRoute}`}
             onPress={() => navigation.navigate(detailRoute, { vin, moduleKey })}
           />

@@ -45,8 +45,12 @@ export function ReportRow({ vin, date, ...rowProps }: ReportRowProps): ReactElem
   const captions = [vehicleName === rowProps.title ? '' : vehicleName, caption || vin];
 
   return (
-    <VehicleRow image={useVehicleImage(vin)} captions={captions} {...rowProps}>
-      <UpdateBadges vin={vin} />
+    <VehicleRow
+      image={useVehicleImage(vin)}
+      captions={captions}
+      footer={<UpdateBadges vin={vin} />}
+      {...rowProps}
+    >
       <Row wrap gap={8} rowGap={0} justify="space-between" style={styles.bottomLine}>
         {valuation && <Text preset="numeric">{formatDollars(valuation.retail)}</Text>}
         {!(valuation && highlight) && (

@@ -1,6 +1,8 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
 import { useUnviewedUpdates } from '../../hooks/useReportUpdates';
 import { formatCount, formatDollars } from '../../utils/format';
 import { Pill } from '../Pill';
@@ -16,7 +18,7 @@ export function UpdateBadges({ vin }: UpdateBadgesProps): ReactElement | null {
 
   const { newRecalls, priceDrop } = updates;
   return (
-    <Row wrap gap={6}>
+    <Row wrap gap={6} style={styles.badges}>
       {newRecalls.length > 0 && (
         <Pill
           icon={TriangleAlert}
@@ -34,3 +36,7 @@ export function UpdateBadges({ vin }: UpdateBadgesProps): ReactElement | null {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { padding: 8, backgroundColor: colors.cardRaised },
+});

@@ -3,6 +3,7 @@ import { type PressableProps, StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
 import { cardSurface } from '../Card';
 import { Column } from '../Column';
+import { Row } from '../Row';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -17,6 +18,8 @@ export interface VehicleRowProps extends Omit<PressableProps, 'style' | 'childre
   captions: string[];
   /** The bottom line, usually a figure and a status. */
   children?: ReactNode;
+  /** Spans the full width under the picture, which a taller row would crop. */
+  footer?: ReactNode;
 }
 
 /** A list row with a vehicle's picture at the leading edge. */
@@ -25,24 +28,28 @@ export function VehicleRow({
   title,
   captions,
   children,
+  footer,
   ...pressableProps
 }: VehicleRowProps): ReactElement {
   return (
     <Touchable style={styles.row} {...pressableProps}>
-      <VehicleImage {...image} style={styles.image} />
-      <Column fill gap={8} style={styles.content}>
-        <Column gap={0}>
-          <Text preset="cardTitle" numberOfLines={2}>
-            {title}
-          </Text>
-          {captions.filter(Boolean).map(caption => (
-            <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
-              {caption}
+      <Row gap={0} align="stretch" style={styles.body}>
+        <VehicleImage {...image} style={styles.image} />
+        <Column fill gap={8} style={styles.content}>
+          <Column gap={0}>
+            <Text preset="cardTitle" numberOfLines={2}>
+              {title}
             </Text>
-          ))}
+            {captions.filter(Boolean).map(caption => (
+              <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
+                {caption}
+              </Text>
+            ))}
+          </Column>
+          {children}
         </Column>
-        {children}
-      </Column>
+      </Row>
+      {footer}
     </Touchable>
   );
 }
@@ -57,13 +64,8 @@ export function VehicleRowSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...cardSurface,
-    flexDirection: 'row',
-    minHeight: MIN_HEIGHT,
-    borderRadius: radii.row,
-    overflow: 'hidden',
-  },
+  row: { ...cardSurface, borderRadius: radii.row, overflow: 'hidden' },
+  body: { minHeight: MIN_HEIGHT },
   image: { width: '35%' },
   content: { justifyContent: 'space-between', paddingHorizontal: 12, paddingVertical: 11 },
 });

@@ -51,7 +51,7 @@ export function getCostCell(vehicle: ComparedVehicle): ComparisonCell | null {
 
   const text = formatDollars(cost.monthlyAverage);
   if (cost.missingParts.length > 0) {
-    return { text, note: `Without ${formatList(cost.missingParts)}` };
+    return { text: `${text}+`, note: `Without ${formatList(cost.missingParts)}` };
   }
   if (outdatedSections.length > 0) return { text, note: OUTDATED_NOTE };
 

@@ -1,4 +1,4 @@
-import { formatCompact, formatInteger, joinDetails } from '../format';
+import { formatCompact, formatInteger } from '../format';
 import { formatEpaRange, getEpaRange, UNIT_LABELS } from '../fuelEconomy';
 import { formatDuration } from '../ownership/formatOwnership';
 import { DEFAULT_MILES_PER_YEAR } from '../ownership/projection';
@@ -63,10 +63,12 @@ export function getWarrantyCell({ warranty }: ComparedVehicle): ComparisonCell |
   const monthsToMileageLimit = ((milesLeft ?? Infinity) / DEFAULT_MILES_PER_YEAR) * 12;
   return {
     text: formatDuration(monthsLeft),
-    note: joinDetails([
+    note: [
       milesLeft !== null && `or ${formatCompact(milesLeft)} mi`,
-      isCoverageEstimated(coverage, warranty) && 'Estimated',
-    ]),
+      isCoverageEstimated(coverage, warranty) && '(estimated)',
+    ]
+      .filter(Boolean)
+      .join(' '),
     scoreRange: createExactRange(Math.floor(Math.min(monthsLeft, monthsToMileageLimit))),
   };
 }
