@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
 import { downloadFile, type DownloadOptions } from '../../src/sync/downloadFile.ts';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.ts';
@@ -55,7 +57,7 @@ test('discards the partial body of a dropped connection', async () => {
 test('rejects when every attempt reaches idleTimeoutMs', async () => {
   server.faults.push(...Array.from({ length: 4 }, () => () => {}));
 
-  await expect(downloadRows({ idleTimeoutMs: 20 })).rejects.toThrow(/^rows.csv: Timeout/);
+  await expect(downloadRows({ idleTimeoutMs: 20 })).rejects.toThrow('rows.csv: no data for 20 ms');
 });
 
 test('reports an HTTP error without the URL', async () => {
@@ -75,3 +77,84 @@ test('refuses a chunked body over maxBytes', async () => {
 
   await expect(downloadRows({ maxBytes: 10 })).rejects.toThrow('exceeds the limit of 10 bytes');
 });
+
+test('refuses a gzip body that decompresses past maxBytes', async () => {
+  const body = gzipSync('a'.repeat(1_000_000));
+  server.faults.push((_request, response) => response.set('Content-Encoding', 'gzip').send(body));
+
+  await expect(downloadRows({ maxBytes: 10_000 })).rejects.toThrow('exceeds the limit');
+});
+
+test('follows a redirect whose body never ends', async () => {
+  server.faults.push((_request, response) => response.status(302).location('/rows.csv').write('a'));
+
+  await downloadRows({ idleTimeoutMs: 500 });
+  // Vitest fails the run if the timeout raises an unhandled error.
+  await sleep(700);
+
+  expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
+});
+
+test("saves the whole body when a redirect's connection drops during the download", async () => {
+  let dropRedirect = () => {};
+  server.faults.push(
+    (request, response) => {
+      dropRedirect = () => request.socket.destroy();
+      response.status(302).location('/rows.csv').write('a');
+    },
+    async (_request, response) => {
+      response.write('a');
+      await sleep(100);
+      dropRedirect();
+      await sleep(100);
+      response.end(',b');
+    },
+  );
+
+  await downloadRows();
+
+  expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
+});
+
+test.each([200, 304, 404])(
+  'raises no late error when the timeouts elapse after a %i',
+  async status => {
+    server.faults.push((_request, response) => response.sendStatus(status));
+
+    const [result] = await Promise.allSettled([
+      downloadRows({ idleTimeoutMs: 500, totalTimeoutMs: 500 }),
+    ]);
+    await sleep(700);
+
+    expect(result.status).toBe(status === 404 ? 'rejected' : 'fulfilled');
+  },
+);
+
+test.each(['idleTimeoutMs', 'totalTimeoutMs'])(
+  'discards a body without a length that reaches %s',
+  async limitName => {
+    server.faults.push(request => request.socket.write('HTTP/1.0 200 OK\r\n\r\npartial'));
+
+    await downloadRows({ [limitName]: 500 });
+
+    expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
+  },
+);
+
+test.each([
+  { target: 'the same origin', isSameOrigin: true, expected: `Basic ${btoa('user:secret')}` },
+  { target: 'another origin', isSameOrigin: false, expected: 'absent' },
+])(
+  'after a redirect to $target, Authorization is $expected',
+  async ({ isSameOrigin, expected }) => {
+    const targetServer = isSameOrigin ? server : await startFileServer();
+    server.faults.push((_request, response) => response.redirect(targetServer.url));
+    targetServer.faults.push((request, response) =>
+      response.send(request.headers.authorization ?? 'absent'),
+    );
+
+    await downloadFile(server.url.replace('//', '//user:secret@'), outputPath);
+
+    expect(readFileSync(outputPath, 'utf8')).toBe(expected);
+  },
+);
