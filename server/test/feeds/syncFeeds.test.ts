@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { SAMPLE_VINS } from '../../dev/samples/sampleVehicles.ts';
+import { priceModels, valuedListings } from '../../src/database/catalogSchema/valuation.ts';
 import { removeFeed } from '../../src/market/feeds/removeFeed.ts';
 import { syncFeeds } from '../../src/market/feeds/syncFeeds.ts';
 import { createFeedFixture, FEED_SETTINGS, formatFeed } from '../support/createFeedFixture.ts';
@@ -18,6 +20,29 @@ test('imports a changed feed with its registered defaults', async () => {
   await syncFeeds(fixture);
 
   expect(fixture.findStoredListing()).toMatchObject({ price: 19_000, city: 'Atlanta' });
+});
+
+function formatValuedFeed() {
+  return formatFeed(Object.values(SAMPLE_VINS).map(VIN => ({ VIN, Price: 15_000 })));
+}
+
+test('refits the values after a feed changes', async () => {
+  const { feedHost, fixture } = await registerFeed();
+  feedHost.files['/feed'] = formatValuedFeed();
+
+  await syncFeeds(fixture);
+
+  expect(fixture.catalog.select().from(valuedListings).get()?.price).toBe(15_000);
+});
+
+test('completes the refit of an interrupted sync', async () => {
+  const fixture = createFeedFixture();
+  await fixture.importText(formatValuedFeed(), { defaultZip: '30301' });
+  fixture.catalog.delete(priceModels).run();
+
+  await syncFeeds(fixture);
+
+  expect(fixture.catalog.select().from(priceModels).all()).toHaveLength(1);
 });
 
 test('continues after a feed fails', async () => {

@@ -1,11 +1,10 @@
 import { join, resolve } from 'node:path';
 import { ImportError } from '../../imports/ImportError.ts';
-import type { ImportOptions } from '../../imports/importPaths.ts';
 import type { ImportSummary } from '../../imports/runImport.ts';
 import { downloadFile, type DownloadLimits } from '../../sync/downloadFile.ts';
 import { runInTemporaryDirectory } from '../../sync/runInTemporaryDirectory.ts';
 import type { FeedSettings } from './feedRegistry.ts';
-import { importFeedFile } from './importFeedFile.ts';
+import { type FeedImportOptions, importFeedFile } from './importFeedFile.ts';
 import type { FeedDependencies } from './writeSnapshot.ts';
 
 /** Also matches a mistyped URL, whose credentials a "no such file" error would print. */
@@ -18,7 +17,7 @@ const URL_LIKE_PATTERN = /^\s*[a-z]{2,}:\/|:[^/\\]*@|\?.*=/i;
 export async function importFeed(
   dependencies: FeedDependencies,
   settings: FeedSettings & { location: string },
-  options: ImportOptions & DownloadLimits = {},
+  options: FeedImportOptions & DownloadLimits = {},
 ): Promise<ImportSummary | null> {
   if (!URL_LIKE_PATTERN.test(settings.location)) {
     const location = resolve(settings.location);

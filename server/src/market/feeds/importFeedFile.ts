@@ -15,6 +15,11 @@ import { inspectFeedFile } from './inspectFeedFile.ts';
 import { LISTINGS_SOURCE } from './listingsSource.ts';
 import { type FeedDependencies, writeSnapshot } from './writeSnapshot.ts';
 
+export interface FeedImportOptions extends ImportOptions {
+  /** Set when the caller refits the values itself, after several feeds. */
+  isRefitDeferred?: boolean;
+}
+
 function hasSameSettings(feed: Feed, settings: FeedSettings): boolean {
   return (
     feed.location === settings.location &&
@@ -42,7 +47,7 @@ export async function importFeedFile(
   dependencies: FeedDependencies,
   path: string,
   settings: FeedSettings,
-  options: ImportOptions = {},
+  options: FeedImportOptions = {},
 ): Promise<ImportSummary | null> {
   const { catalog, clock } = dependencies;
   const inspection = await inspectFeedFile(openImportFile(path, { maxBytes: options.maxBytes }));
@@ -61,7 +66,8 @@ export async function importFeedFile(
     const feed = saveFeed(catalog, { ...settings, contentHash, confirmedAt });
     const file = { ...openImportFile(path, options), ...inspection };
     const counts = await writeSnapshot(dependencies, feed, file);
-    refitValuations(catalog, now, replacesSamples ? undefined : listFeedModels(catalog, feed));
+    if (replacesSamples) refitValuations(catalog, now);
+    else if (!options.isRefitDeferred) refitValuations(catalog, now, listFeedModels(catalog, feed));
     return counts;
   }
 
