@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { expect, test } from 'vitest';
-import { parseConfiguration } from '../src/configuration.ts';
+import { identitySettingsSchema } from '../src/auth/providers/identitySettings.ts';
+import { configurationSchema, parseConfiguration } from '../src/configuration.ts';
 
 const VALID_ENVIRONMENT = {
   DATA_DIRECTORY: '/var/lib/lotlight',
@@ -26,9 +29,34 @@ test.each([
   ['PUBLIC_URL', 'lotlight'],
   ['TRUSTED_PROXIES', ''],
   ['TLS_KEY_PATH', 'key.pem'],
+  ['TLS_CERTIFICATE_PATH', 'package.json'],
+  ['OPERATOR_NAME', ''],
+  ['SYNC_SCHEDULE', 'daily'],
+  ['BACKUP_SCHEDULE', '0 0 31 2 *'],
+  ['SYNC_MIRROR_URL', 'mirror'],
   ['SMTP_USERNAME', 'lotlight'],
   ['APP_STORE_APP_ID', '123456789'],
   ['GOOGLE_PLAY_KEY_PATH', 'key.json'],
 ])('names %s when it is "%s"', (name, value) => {
   expect(() => parseConfiguration({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(name);
+});
+
+function readExampleSettings() {
+  const text = readFileSync(new URL('../.env.example', import.meta.url), 'utf8');
+  return parseEnv(text.replace(/^#(?=[A-Z_]+=)/gm, ''));
+}
+
+test('.env.example lists exactly the settings of the schemas', () => {
+  const expectedNames = Object.keys({
+    ...configurationSchema.shape,
+    ...identitySettingsSchema.shape,
+  });
+
+  expect(Object.keys(readExampleSettings()).sort()).toEqual(expectedNames.sort());
+});
+
+test('each value in .env.example is the default', () => {
+  expect(parseConfiguration({ ...readExampleSettings(), ...VALID_ENVIRONMENT })).toEqual(
+    parseConfiguration(VALID_ENVIRONMENT),
+  );
 });

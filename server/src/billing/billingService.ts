@@ -5,7 +5,7 @@ import type { StoreClient, StoreName, StoreNotification } from './storeClient.ts
 import { createSubscriptionStore } from './subscriptionStore.ts';
 
 /** Covers all of a request's store calls, so that the 503 precedes the app's 15-second timeout. */
-const DEFAULT_STORE_TIMEOUT_MS = 10_000;
+export const DEFAULT_STORE_TIMEOUT_MS = 10_000;
 
 export interface BillingService {
   /** Resolves once `userId` holds the active subscription of `receipt`. */

@@ -21,7 +21,7 @@ export interface SmtpSettings {
 }
 
 /** Covers the whole exchange, so that a slow server fails within the app's 15 s timeout. */
-const SEND_TIMEOUT_MS = 10_000;
+export const SEND_TIMEOUT_MS = 10_000;
 /** Applies to each SMTP step, and closes a stalled connection. */
 const STEP_TIMEOUT_MS = 6000;
 

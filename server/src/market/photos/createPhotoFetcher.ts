@@ -14,7 +14,7 @@ export interface PhotoFetcherOptions {
 }
 
 const MAX_PHOTO_BYTES = 15 * 1024 ** 2;
-const TIMEOUT_MS = 10_000;
+export const PHOTO_TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 3;
 const REQUEST_HEADERS = { 'user-agent': 'Lotlight', accept: 'image/*' };
 
@@ -38,7 +38,7 @@ async function readBody(body: AsyncIterable<Buffer>, maxBytes: number): Promise<
  */
 export function createPhotoFetcher({
   maxBytes = MAX_PHOTO_BYTES,
-  timeoutMs = TIMEOUT_MS,
+  timeoutMs = PHOTO_TIMEOUT_MS,
   allowedAddresses = [],
 }: PhotoFetcherOptions = {}): PhotoFetcher {
   const agentOptions = { allowIPAddressList: allowedAddresses };
