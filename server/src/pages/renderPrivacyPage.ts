@@ -21,8 +21,8 @@ export function renderPrivacyPage(operator: Operator): Page {
       </ul>
       <p>
         We use these to sign you in, build your reports and count your free searches. They travel
-        encrypted and stay until you delete your account. Your phone keeps a copy of your reports
-        until you sign out.
+        encrypted and stay at most until you delete your account. Your phone keeps a copy of your
+        reports until you sign out.
       </p>
 
       <h2>Who else is involved</h2>
@@ -44,7 +44,7 @@ export function renderPrivacyPage(operator: Operator): Page {
         Choose Delete my data in the app's Account tab, or
         <a href="/delete-account">delete your account here</a>. Your data leaves our database at
         once. Cached market values and a subscription's status remain, with no link to you. An
-        earlier backup holds your data until that backup is replaced.
+        earlier backup holds your data for less than 30 days more.
       </p>
       <p>For a copy of your data, or with any question, write to ${renderContactLink(operator)}.</p>
     `,
