@@ -13,22 +13,24 @@ interface SellerPrice {
   price: number;
 }
 
-/** Returns the entered asking price, or else the price of this VIN's live listing. */
+/** Returns the lower of the entered asking price and the price of this VIN's live listing. */
 export function useSellerPrice(vin: string): SellerPrice | null {
   const [askingPrice] = useReportInput(vin, 'askingPrice');
   const listedPrice = useSectionData(vin, 'listings')?.currentListing?.price ?? null;
-  if (askingPrice !== null) return { label: 'Asking', price: askingPrice };
+  if (askingPrice !== null && askingPrice <= (listedPrice ?? Infinity)) {
+    return { label: 'Asking', price: askingPrice };
+  }
   return listedPrice === null ? null : { label: 'Listed at', price: listedPrice };
 }
 
 export function useTalkingPoints(vehicle: Vehicle): TalkingPoint[] {
   const { vin } = vehicle;
+  const [askingPrice] = useReportInput(vin, 'askingPrice');
   const [enteredMileage] = useReportInput(vin, 'mileage');
   return listTalkingPoints({
-    askingPrice: useSellerPrice(vin)?.price ?? null,
+    askingPrice,
     enteredMileage,
     typicalMileage: useTypicalMileage(vin),
-    modelYear: vehicle.year,
     market: useSectionData(vin, 'market'),
     listings: useSectionData(vin, 'listings'),
     maintenance: useMaintenanceProjection(vin),

@@ -13,7 +13,7 @@ export function NoValueAdvice({ vehicle }: ModuleCardProps): ReactElement | null
       icon={Lightbulb}
       tone="accent"
       title="Find your own range"
-      message={`Look up three ${formatVehicleName(vehicle)} listings with similar mileage, and treat the middle price as your target.`}
+      message={`Look up three ${formatVehicleName(vehicle)} listings with similar mileage. The middle price is a fair guide to what this one is worth.`}
     />
   );
 }

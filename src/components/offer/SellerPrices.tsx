@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useSectionData } from '../../hooks/useSections';
+import { useSections } from '../../hooks/useSections';
 import { formatDollars, formatOptional } from '../../utils/format';
 import { calculateSellerPlan, type SellerPlan } from '../../utils/offer/sellerPlan';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import type { ModuleCardProps } from '../report/defineModule';
+import { SourceNote } from '../report/SourceNote';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { OfferBasis } from './OfferBasis';
@@ -19,7 +20,8 @@ function describeTaxCredit({ taxCredit, retail }: SellerPlan, stateName: string 
 }
 
 export function SellerPrices({ vehicle, market }: ModuleCardProps<'market'>): ReactElement {
-  const costRates = useSectionData(vehicle.vin, 'costRates');
+  const ratesState = useSections(vehicle.vin, ['costRates']);
+  const costRates = ratesState.status === 'available' ? ratesState.data.costRates : null;
   const plan = calculateSellerPlan(market, costRates);
   return (
     <>
@@ -55,6 +57,7 @@ export function SellerPrices({ vehicle, market }: ModuleCardProps<'market'>): Re
         <Text preset="small" color={costRates ? 'foregroundMuted' : 'warning'}>
           {describeTaxCredit(plan, costRates?.stateName ?? null)}
         </Text>
+        {ratesState.status === 'available' && <SourceNote credits={ratesState.credits} />}
       </Card>
     </>
   );

@@ -6,6 +6,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Tag from 'lucide-react-native/icons/tag';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -32,6 +33,7 @@ interface PointDisplay {
 const POINT_DISPLAYS: Record<TalkingPointKind, PointDisplay> = {
   odometer: { icon: Gauge, tone: 'error', route: 'Listings', moduleKey: 'mileageCheck' },
   problem: { icon: Flag, tone: 'error', route: 'Checklist' },
+  advertisedPrice: { icon: Tag, tone: 'success', route: 'Listings', moduleKey: 'listingHistory' },
   comparables: { icon: MapPin, tone: 'success', route: 'Market', moduleKey: 'comparables' },
   daysListed: {
     icon: CalendarClock,

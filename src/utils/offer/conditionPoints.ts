@@ -47,8 +47,8 @@ export function findServicePoint({
   const tasks = visit.services.filter(({ isMajor }) => isMajor).map(({ task }) => task);
   return {
     kind: 'service',
-    title: `Major service at ${formatMiles(visit.mileage)}`,
-    evidence: `${tasks.join(' · ')}. About ${formatDollars(visit.cost)} for the visit, on a typical schedule.`,
+    title: 'Major service due soon',
+    evidence: `${tasks.join(' · ')} at ${formatMiles(visit.mileage)}, on a typical schedule. The visit costs about ${formatDollars(visit.cost)}.`,
   };
 }
 

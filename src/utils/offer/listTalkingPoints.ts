@@ -6,7 +6,12 @@ import {
   findServicePoint,
   findWarrantyPoint,
 } from './conditionPoints';
-import { findComparablesPoint, findDaysListedPoint, findPriceCutsPoint } from './marketPoints';
+import {
+  findAdvertisedPricePoint,
+  findComparablesPoint,
+  findDaysListedPoint,
+  findPriceCutsPoint,
+} from './marketPoints';
 import type { OfferEvidence, TalkingPoint } from './talkingPoint';
 
 function createProblemPoint({ title, note }: ChecklistProblem): TalkingPoint {
@@ -22,6 +27,7 @@ export function listTalkingPoints(evidence: OfferEvidence): TalkingPoint[] {
   return [
     findOdometerPoint(evidence),
     ...evidence.problems.map(createProblemPoint),
+    findAdvertisedPricePoint(evidence),
     findComparablesPoint(evidence),
     findDaysListedPoint(evidence),
     findPriceCutsPoint(evidence),

@@ -1,21 +1,36 @@
 import { formatCount, formatDate, formatDollars, formatMiles } from '../format';
+import { getMarketValues } from '../market/marketValues';
 import type { OfferEvidence, TalkingPoint } from './talkingPoint';
 
 const MIN_DAYS_LISTED = 30;
 
-/** Counts only listings that are no older and have no more miles, so that a lower price is comparable. */
+export function findAdvertisedPricePoint({
+  listings,
+  askingPrice,
+}: OfferEvidence): TalkingPoint | null {
+  const listing = listings?.currentListing;
+  if (!listing || listing.price === null || askingPrice === null || listing.price >= askingPrice) {
+    return null;
+  }
+  return {
+    kind: 'advertisedPrice',
+    title: `Advertised for ${formatDollars(askingPrice - listing.price)} less`,
+    evidence: `${listing.source} listed this VIN at ${formatDollars(listing.price)} on ${formatDate(listing.seenAt)}.`,
+  };
+}
+
+/** Ignores a listing whose own value is lower, because its year, trim or mileage explains its price. */
 export function findComparablesPoint({
   market,
   askingPrice,
   enteredMileage,
-  modelYear,
 }: OfferEvidence): TalkingPoint | null {
-  if (!market || askingPrice === null || enteredMileage === null) return null;
+  if (!market || askingPrice === null || enteredMileage !== market.mileage) return null;
 
+  const { retail } = getMarketValues(market);
   const cheaperListings = market.comparables
     .filter(
-      ({ price, mileage, year }) =>
-        price < askingPrice && mileage <= enteredMileage && year >= modelYear,
+      ({ price, priceDifference }) => price < askingPrice && price - priceDifference >= retail,
     )
     .sort((first, second) => first.price - second.price);
   const [cheapest] = cheaperListings;

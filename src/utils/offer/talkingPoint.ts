@@ -6,6 +6,7 @@ import type { WarrantyStatus } from '../ownership/warranty';
 export type TalkingPointKind =
   | 'odometer'
   | 'problem'
+  | 'advertisedPrice'
   | 'comparables'
   | 'daysListed'
   | 'priceCuts'
@@ -26,7 +27,6 @@ export interface OfferEvidence {
   askingPrice: number | null;
   enteredMileage: number | null;
   typicalMileage: number | null;
-  modelYear: number;
   market: Market | null;
   listings: Listings | null;
   maintenance: MaintenanceProjection | null;

@@ -7,6 +7,7 @@ import { renderSvg } from '../documents/renderSvg';
 import { formatDate, joinDetails } from '../format';
 import type { Block } from '../sticker/stickerLayout';
 import { formatVehicleName } from '../vehicleNames';
+import { createMissingSectionsBlock } from './createSection';
 import { createListingsBlock, createValueBlock } from './marketBlocks';
 import {
   createInspectionBlock,
@@ -19,7 +20,7 @@ import {
   createRunningCostsBlock,
   createWarrantyBlock,
 } from './ownershipBlocks';
-import { listRecallBlocks } from './recallBlocks';
+import { createRecallsBlock } from './recallBlocks';
 import { PAGE_SIZE, stackBlocks } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 import {
@@ -47,7 +48,7 @@ function paginateBlocks(blocks: Block[]): Block[][] {
   return [...fullPages, page];
 }
 
-/** Returns one drawing a page. Only the recalls have no limit of their own, so they come last. */
+/** Returns one drawing a page. Every list has a fixed limit but the recalls, which fill what is left. */
 export function drawReportPages(facts: ReportFacts, now: Date): Drawing[] {
   const leadingBlocks = [
     createTitleBlock(facts),
@@ -56,18 +57,23 @@ export function drawReportPages(facts: ReportFacts, now: Date): Drawing[] {
     createListingsBlock(facts),
     createSpecificationsBlock(facts),
     createFuelEconomyBlock(facts),
-    createInspectionBlock(facts),
-    createRunningCostsBlock(facts),
-    createWarrantyBlock(facts),
     createRatingsBlock(facts),
+  ];
+  const trailingBlocks = [
     createComplaintsBlock(facts),
     createInvestigationsBlock(facts),
+    createRunningCostsBlock(facts),
+    createWarrantyBlock(facts),
+    createInspectionBlock(facts),
+    createMissingSectionsBlock(facts),
   ];
-  const recallBlocks = listRecallBlocks(
+  const paginateWith = (block: Block): Block[][] =>
+    paginateBlocks([...leadingBlocks, block, ...trailingBlocks]);
+  const recallsBlock = createRecallsBlock(
     facts,
-    blocks => paginateBlocks([...leadingBlocks, ...blocks]).length <= MAX_PAGE_COUNT,
+    block => block.height <= CONTENT_HEIGHT && paginateWith(block).length <= MAX_PAGE_COUNT,
   );
-  const pages = paginateBlocks([...leadingBlocks, ...recallBlocks]);
+  const pages = paginateWith(recallsBlock);
 
   return pages.map((blocks, index) => {
     const pageLabel = joinDetails([

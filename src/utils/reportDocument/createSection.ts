@@ -1,31 +1,53 @@
+import type { SectionData } from '../../services/api/sectionTypes';
 import { formatDate } from '../format';
 import type { Block } from '../sticker/stickerLayout';
-import { createHeading, createParagraph, stackBlocks } from './reportBlocks';
-import type { PrintedSection } from './reportFacts';
+import { createHeading, createParagraph, EMPTY_BLOCK, stackBlocks } from './reportBlocks';
+import {
+  PRINTED_SECTION_NAMES,
+  type PrintedSection,
+  type PrintedSectionName,
+  type ReportFacts,
+  SECTION_TITLES,
+} from './reportFacts';
 
 export function describeCredit({ source, asOf }: { source: string; asOf: string }): string {
   return `${source} · ${formatDate(asOf)}`;
 }
 
-/** Returns the distinct credits of the available `sections`. */
+/** Returns the distinct credits of the available `sections`, one a line. */
 export function describeCredits(sections: PrintedSection<unknown>[]): string {
   const credits = sections.flatMap(section =>
     section?.status === 'available' ? describeCredit(section) : [],
   );
-  return [...new Set(credits)].join('; ');
+  return [...new Set(credits)].join('\n');
 }
 
-/** Heads `createBody`'s blocks with the title, source and date, or says why there is no data. */
-export function createSection<Data>(
-  title: string,
-  section: PrintedSection<Data>,
-  createBody: (data: Data) => Block[],
+/** Heads `createBody`'s blocks with the title, source and date. Takes no space without data. */
+export function createSection<Name extends PrintedSectionName>(
+  sections: ReportFacts['sections'],
+  name: Name,
+  createBody: (data: SectionData[Name]) => Block[],
 ): Block {
-  const heading = createHeading(title, describeCredits([section]));
-  if (section?.status === 'available') return stackBlocks([heading, ...createBody(section.data)]);
+  const section: PrintedSection<SectionData[Name]> = sections[name];
+  if (section?.status !== 'available') return EMPTY_BLOCK;
+  return stackBlocks([
+    createHeading(SECTION_TITLES[name], describeCredit(section)),
+    ...createBody(section.data),
+  ]);
+}
 
-  const reason = section
-    ? `Not available for this vehicle. ${section.reason}`
-    : "This couldn't be loaded when the report was made.";
-  return stackBlocks([heading, createParagraph(reason)]);
+/** Names each section that has no data, with the reason. */
+export function createMissingSectionsBlock({ sections }: ReportFacts): Block {
+  const paragraphs = PRINTED_SECTION_NAMES.flatMap(name => {
+    const section = sections[name];
+    if (section?.status === 'available') return [];
+    const reason = section?.reason ?? "This couldn't be loaded when the report was made.";
+    const advice = name === 'recalls' ? 'Check this VIN at nhtsa.gov/recalls.' : '';
+    return createParagraph(`${SECTION_TITLES[name]}: ${reason} ${advice}`);
+  });
+  if (paragraphs.length === 0) return EMPTY_BLOCK;
+  return stackBlocks([
+    createHeading('Not in this report', 'Missing data is not a clean record'),
+    ...paragraphs,
+  ]);
 }

@@ -23,7 +23,7 @@ function describeVerdict({ label, difference, scope, advice }: PriceVerdict): st
 }
 
 export function createValueBlock({ sections, askingPrice, enteredMileage }: ReportFacts): Block {
-  return createSection('Estimated value', sections.market, market => {
+  return createSection(sections, 'market', market => {
     const { scope, retail, low, high, privateSale, tradeIn } = getMarketValues(market);
     const verdict = getPriceVerdict(market, { askingPrice, mileage: enteredMileage });
     const rows = market.comparables.slice(0, MAX_COMPARABLE_COUNT).map(comparable => ({
@@ -60,7 +60,7 @@ function describeListing(listing: DealerListing): string {
 }
 
 export function createListingsBlock({ sections }: ReportFacts): Block {
-  return createSection('Listings of this VIN', sections.listings, ({ dealerListings }) => {
+  return createSection(sections, 'listings', ({ dealerListings }) => {
     const rows = dealerListings.slice(0, MAX_LISTING_COUNT).map(listing => ({
       label: describeListing(listing),
       detail: formatOptional(listing.mileage, formatMiles) ?? '',

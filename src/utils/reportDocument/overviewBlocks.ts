@@ -12,6 +12,7 @@ import {
   createAlert,
   createHeading,
   createParagraph,
+  EMPTY_BLOCK,
   PAGE_SIZE,
   stackBlocks,
 } from './reportBlocks';
@@ -85,7 +86,7 @@ export function createSpecificationsBlock({ vehicle, decodeCredit }: ReportFacts
 /** Takes no space until an item is marked. */
 export function createInspectionBlock({ inspection }: ReportFacts): Block {
   const { itemCount, passCount, uncheckedCount, problemTitles } = inspection;
-  if (uncheckedCount === itemCount) return stackBlocks([]);
+  if (uncheckedCount === itemCount) return EMPTY_BLOCK;
   return stackBlocks([
     createHeading('Inspection', 'Marked by the person who shared this report'),
     createParagraph(

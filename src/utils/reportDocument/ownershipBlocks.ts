@@ -14,13 +14,13 @@ import type { ReportFacts } from './reportFacts';
 import { createTableRow } from './reportTable';
 
 export function createFuelEconomyBlock({ sections, fuelEconomy }: ReportFacts): Block {
-  return createSection('Fuel economy', sections.fuelEconomy, () =>
+  return createSection(sections, 'fuelEconomy', () =>
     fuelEconomy ? [createFigureRow(listFuelFigures(fuelEconomy))] : [],
   );
 }
 
 export function createWarrantyBlock({ sections, warranty }: ReportFacts): Block {
-  return createSection('Factory warranty', sections.warranty, () => {
+  return createSection(sections, 'warranty', () => {
     if (!warranty || warranty.coverages.length === 0) {
       return [createParagraph('The terms are unknown. A dealer can look them up by VIN.')];
     }

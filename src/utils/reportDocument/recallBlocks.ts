@@ -2,7 +2,12 @@ import type { Recall } from '../../services/api/generated/schema';
 import { formatCount, formatDate, formatOptional, joinDetails } from '../format';
 import { formatList } from '../ownership/formatOwnership';
 import { ADVISORY_COPY } from '../safety/advisoryCopy';
-import { formatCampaignNumber, listAdvisories, sortByUrgency } from '../safety/recalls';
+import {
+  formatCampaignNumber,
+  hasAdvisory,
+  listAdvisories,
+  sortByUrgency,
+} from '../safety/recalls';
 import type { Block } from '../sticker/stickerLayout';
 import { createSection } from './createSection';
 import { createParagraph, stackBlocks } from './reportBlocks';
@@ -47,45 +52,43 @@ function describeOmissions(
 }
 
 /**
- * Returns the most that `isFitting` accepts. It drops descriptions and then whole recalls, least
- * urgent first, and counts what it drops.
+ * Returns the largest block that `isFitting` accepts. It drops routine descriptions and then whole
+ * recalls, least urgent first, and counts what it drops.
  */
-export function listRecallBlocks(
+export function createRecallsBlock(
   { sections }: ReportFacts,
-  isFitting: (blocks: Block[]) => boolean,
-): Block[] {
+  isFitting: (block: Block) => boolean,
+): Block {
   const recalls = sections.recalls?.status === 'available' ? sections.recalls.data.recalls : [];
   const layouts = sortByUrgency(recalls).map(layOutRecall);
-  const introduction = stackBlocks([
-    createSection('Recalls', sections.recalls, () => [
-      createParagraph(
-        `${formatCount(recalls.length, 'recall')} on file for this model year.`,
-        'strong',
-      ),
-    ]),
+  const urgentCount = recalls.filter(hasAdvisory).length;
+  const introduction = [
+    createParagraph(
+      `${formatCount(recalls.length, 'recall')} on file for this model year.`,
+      'strong',
+    ),
     createParagraph(
       "This report can't tell whether a recall is open on this VIN. Check at nhtsa.gov/recalls.",
     ),
-  ]);
+  ];
 
-  function listBlocks(rowCount: number, descriptionCount: number): Block[] {
-    const entries = layouts
-      .slice(0, rowCount)
-      .map(({ row, description }, index) =>
-        index < descriptionCount ? stackBlocks([row, description]) : row,
-      );
-    return [
-      stackBlocks([introduction, ...entries.slice(0, 1)]),
-      ...entries.slice(1),
-      createParagraph(describeOmissions(layouts, rowCount, descriptionCount), 'caption'),
-    ];
+  function createBlock(rowCount: number, descriptionCount: number): Block {
+    return createSection(sections, 'recalls', () => [
+      ...introduction,
+      ...layouts
+        .slice(0, rowCount)
+        .flatMap(({ row, description }, index) =>
+          index < descriptionCount ? [row, description] : row,
+        ),
+      createParagraph(describeOmissions(layouts, rowCount, descriptionCount), 'strong'),
+    ]);
   }
 
   let rowCount = layouts.length;
   let descriptionCount = layouts.length;
-  while (rowCount > 0 && !isFitting(listBlocks(rowCount, descriptionCount))) {
-    if (descriptionCount > 0) descriptionCount -= 1;
+  while (rowCount > 0 && !isFitting(createBlock(rowCount, descriptionCount))) {
+    if (descriptionCount > urgentCount) descriptionCount -= 1;
     else rowCount -= 1;
   }
-  return listBlocks(rowCount, descriptionCount);
+  return createBlock(rowCount, descriptionCount);
 }

@@ -26,9 +26,11 @@ export interface PrintedFigure {
   value: string | number;
 }
 
-export function createSpacer(height: number): Block {
+function createSpacer(height: number): Block {
   return { height, drawShapes: () => [] };
 }
+
+export const EMPTY_BLOCK = createSpacer(0);
 
 /** Joins `blocks` into one that no page break can split. */
 export function stackBlocks(blocks: Block[]): Block {
@@ -46,7 +48,7 @@ export function createParagraph(
   styleName: keyof typeof PARAGRAPH_STYLES = 'body',
   inset = 0,
 ): Block {
-  if (!text) return createSpacer(0);
+  if (!text) return EMPTY_BLOCK;
 
   const options = { ...PARAGRAPH_STYLES[styleName], x: inset, width: PAGE_SIZE.width - 2 * inset };
   const { lines, fontSize } = fitText(text, { ...options, height: MAX_PARAGRAPH_HEIGHT });
@@ -61,13 +63,13 @@ export function createParagraph(
 export function createHeading(title: string, credit: string): Block {
   const titleWidth = 210;
   return {
-    height: 42,
+    height: 37,
     drawShapes: y => [
-      ...drawText(title, { ...PARAGRAPH_STYLES.title, x: 0, y: y + 14, width: titleWidth }),
+      ...drawText(title, { ...PARAGRAPH_STYLES.title, x: 0, y: y + 10, width: titleWidth }),
       ...drawText(credit, {
         ...PARAGRAPH_STYLES.caption,
         x: titleWidth,
-        y: y + 13,
+        y: y + 9,
         width: PAGE_SIZE.width - titleWidth,
         height: 20,
         textAnchor: 'end',
@@ -75,7 +77,7 @@ export function createHeading(title: string, credit: string): Block {
       {
         kind: 'rect',
         x: 0,
-        y: y + 33,
+        y: y + 29,
         width: PAGE_SIZE.width,
         height: 1,
         fill: printColors.header,

@@ -4,21 +4,23 @@ import type { ChecklistProgress } from '../checklist/checklistProgress';
 import type { ResolvedFuelEconomy } from '../fuelEconomy';
 import type { WarrantyStatus } from '../ownership/warranty';
 
-export const PRINTED_SECTION_NAMES = [
-  'market',
-  'listings',
-  'recalls',
-  'complaints',
-  'investigations',
-  'safetyRatings',
-  'fuelEconomy',
-  'warranty',
-  'maintenance',
-  'insurance',
-  'costRates',
-] as const;
+export const SECTION_TITLES = {
+  market: 'Estimated value',
+  listings: 'Listings of this VIN',
+  fuelEconomy: 'Fuel economy',
+  recalls: 'Recalls',
+  safetyRatings: 'Crash ratings',
+  complaints: 'Owner complaints',
+  investigations: 'Investigations',
+  costRates: 'Fuel prices',
+  insurance: 'Insurance',
+  maintenance: 'Maintenance',
+  warranty: 'Factory warranty',
+};
 
-type PrintedSectionName = (typeof PRINTED_SECTION_NAMES)[number];
+export type PrintedSectionName = keyof typeof SECTION_TITLES;
+
+export const PRINTED_SECTION_NAMES = Object.keys(SECTION_TITLES) as PrintedSectionName[];
 
 /** Null when the section failed to load. */
 export type PrintedSection<Data> = Section<Data> | null;

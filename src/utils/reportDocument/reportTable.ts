@@ -5,7 +5,7 @@ import { formatCount } from '../format';
 import type { Block } from '../sticker/stickerLayout';
 import { createParagraph, PAGE_SIZE, stackBlocks } from './reportBlocks';
 
-const ROW_HEIGHT = 19;
+const ROW_HEIGHT = 18;
 const FIGURE_COLUMN_WIDTH = 72;
 const LABEL_WIDTH = PAGE_SIZE.width - 2 * FIGURE_COLUMN_WIDTH;
 

@@ -12,7 +12,7 @@ const MAX_COMPLAINT_GROUP_COUNT = 4;
 const MAX_INVESTIGATION_COUNT = 3;
 
 export function createRatingsBlock({ sections }: ReportFacts): Block {
-  return createSection('Crash ratings', sections.safetyRatings, ratings => [
+  return createSection(sections, 'safetyRatings', ratings => [
     createFigureRow(listRatings(ratings)),
     createParagraph(
       ratings.isPre2011 ? "Ratings from before 2011 can't be compared with later ones." : null,
@@ -22,7 +22,7 @@ export function createRatingsBlock({ sections }: ReportFacts): Block {
 }
 
 export function createComplaintsBlock({ sections }: ReportFacts): Block {
-  return createSection('Owner complaints', sections.complaints, complaints => {
+  return createSection(sections, 'complaints', complaints => {
     const rows = complaints.groups.slice(0, MAX_COMPLAINT_GROUP_COUNT).map(group => ({
       label: joinDetails([group.component, describeHarm(group)]),
       value: formatInteger(group.count),
@@ -37,7 +37,7 @@ export function createComplaintsBlock({ sections }: ReportFacts): Block {
 }
 
 export function createInvestigationsBlock({ sections }: ReportFacts): Block {
-  return createSection('Investigations', sections.investigations, ({ investigations }) => {
+  return createSection(sections, 'investigations', ({ investigations }) => {
     if (investigations.length === 0) return [createParagraph('None on file for this model year.')];
 
     const rows = investigations.slice(0, MAX_INVESTIGATION_COUNT).map(investigation => ({
