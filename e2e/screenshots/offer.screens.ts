@@ -1,5 +1,6 @@
 import { STUB_MARKET } from '../../dev/stubApi/market';
 import type { AppDriver } from '../support/AppDriver';
+import { UNMATCHED_VIN } from '../support/compare';
 import {
   getMarkButton,
   LONG_RECALLS,
@@ -28,7 +29,7 @@ const SETUPS: Record<string, ReportSetup> = {
     },
   },
   assumed: { vin: SAMPLE_VINS.model3 },
-  unavailable: { hasNoData: true },
+  unavailable: { vin: UNMATCHED_VIN },
   limits: {
     inputs: MAXIMAL_INPUTS,
     sections: { recalls: { recalls: LONG_RECALLS }, market: { ...STUB_MARKET, mileage: 999_999 } },
