@@ -93,7 +93,10 @@ for (const { name, banner, disconnect, reconnect } of OUTAGES) {
   });
 }
 
-test('a cold start requests no report that is stored and fresh', async ({ app, page }) => {
+test('a cold start requests only the recalls and listings of fresh reports', async ({
+  app,
+  page,
+}) => {
   await signInWithSavedReports(app, { [accord]: '', [camry]: '', [rav4]: '' });
   const requestedUrls: string[] = [];
   page.on('request', request => requestedUrls.push(request.url()));
@@ -103,7 +106,12 @@ test('a cold start requests no report that is stored and fresh', async ({ app, p
   await app.openTab('Saved');
   await expect(getSavedRows(app, '2019 Honda Accord')).toContainText('Sport');
 
-  expect(requestedUrls.filter(url => url.startsWith(`${API_URL}/report/`))).toEqual([]);
+  const expectedUrls = [accord, camry, rav4].flatMap(vin =>
+    ['recalls', 'listings'].map(name => `${API_URL}/report/${vin}/${name}`),
+  );
+  await expect
+    .poll(() => requestedUrls.filter(url => url.startsWith(`${API_URL}/report/`)).sort())
+    .toEqual(expectedUrls.sort());
 });
 
 test('an open report recomputes its values on reconnect', async ({ app }) => {

@@ -1,8 +1,6 @@
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import { useUnviewedUpdates } from '../../hooks/useReportUpdates';
 import { formatCount, formatDollars } from '../../utils/format';
 import { Pill } from '../Pill';
@@ -20,23 +18,14 @@ export function UpdateBadges({ vin }: UpdateBadgesProps): ReactElement | null {
   return (
     <Row wrap gap={6} style={styles.badges}>
       {newRecalls.length > 0 && (
-        <Pill
-          icon={TriangleAlert}
-          tone="error"
-          label={formatCount(newRecalls.length, 'new recall')}
-        />
+        <Pill tone="error" label={formatCount(newRecalls.length, 'new recall')} />
       )}
-      {priceDrop && (
-        <Pill
-          icon={TrendingDown}
-          tone="success"
-          label={`Price cut ${formatDollars(priceDrop.amount)}`}
-        />
-      )}
+      {priceDrop && <Pill tone="success" label={`Price cut ${formatDollars(priceDrop.amount)}`} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { padding: 8, backgroundColor: colors.cardRaised },
+  // The right padding clears the options button of `DeletableRow`.
+  badges: { padding: 8, paddingRight: sizes.touchTarget, backgroundColor: colors.cardRaised },
 });
