@@ -5,6 +5,7 @@ import { createAppLinksRouter } from './auth/createAppLinksRouter.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { createRequestLogger } from './http/createRequestLogger.ts';
 import { createRouter } from './http/createRouter.ts';
+import { MIN_COMPRESSED_BYTES } from './http/EncodedJson.ts';
 import { handleError } from './http/handleError.ts';
 import { ProblemError } from './http/problems.ts';
 import { createRateLimiter } from './http/rateLimits.ts';
@@ -38,7 +39,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createRateLimiter(rateLimits.requestsPerMinute));
   app.use('/auth', createRateLimiter(rateLimits.authRequestsPerMinute));
   app.use(express.json({ limit: MAX_BODY_SIZE }));
-  app.use(compression());
+  app.use(compression({ threshold: MIN_COMPRESSED_BYTES }));
 
   app.use(createRouter(ROUTES, services));
   app.use(createAppLinksRouter(dependencies.identity));

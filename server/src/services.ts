@@ -25,6 +25,10 @@ import {
 } from './reports/reportHeaderService.ts';
 import { createReportInputsStore, type ReportInputsStore } from './reports/reportInputsStore.ts';
 import { createReportService, type ReportService } from './reports/reportService.ts';
+import {
+  createSectionResponseCache,
+  type SectionResponseCache,
+} from './reports/sectionResponseCache.ts';
 import { createSavedReportStore, type SavedReportStore } from './saved/savedReportStore.ts';
 import { createSearchService, type SearchService } from './searches/searchService.ts';
 import { createSearchStore, type SearchStore } from './searches/searchStore.ts';
@@ -46,6 +50,7 @@ export interface Services {
   savedReports: SavedReportStore;
   searches: SearchService;
   searchHistory: SearchStore;
+  sectionResponses: SectionResponseCache;
   sessions: SessionStore;
   signIn: SignInService;
   users: UserStore;
@@ -80,6 +85,7 @@ export function createServices(dependencies: AppDependencies): Services {
     reportHeaders: createReportHeaderService({ ...dependencies, ...stores, reports }),
     reports,
     searches: createSearchService({ ...dependencies, ...stores, reportAccess }),
+    sectionResponses: createSectionResponseCache(dependencies, reports),
     signIn,
   };
 }

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { Services } from '../services.ts';
 import type { Route } from './defineRoute.ts';
+import { EncodedJson } from './EncodedJson.ts';
 
 export function createRouter(routes: readonly Route[], services: Services): Router {
   const router = Router();
@@ -11,6 +12,7 @@ export function createRouter(routes: readonly Route[], services: Services): Rout
       response.setHeader('Cache-Control', 'no-store');
       const body = await route.handleRequest(request, services);
       if (body === undefined) response.status(204).end();
+      else if (body instanceof EncodedJson) body.sendResponse(request, response);
       else response.json(body);
     });
   }

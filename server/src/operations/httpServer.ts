@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Express } from 'express';
 import type { Configuration } from '../configuration.ts';
+import { createServerOptions } from '../http/createServerOptions.ts';
 import { OperationError } from './OperationError.ts';
 
 const SERVER_OPTIONS: http.ServerOptions = {
@@ -18,12 +20,13 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 /** Serves plain HTTP only when `configuration` has no certificate, and so declares a proxy. */
 export function createServer(
   { TLS_CERTIFICATE_PATH: certificatePath, TLS_KEY_PATH: keyPath }: Configuration,
-  listener: http.RequestListener,
+  app: Express,
 ): http.Server {
-  if (!certificatePath || !keyPath) return http.createServer(SERVER_OPTIONS, listener);
+  const options = { ...SERVER_OPTIONS, ...createServerOptions(app) };
+  if (!certificatePath || !keyPath) return http.createServer(options, app);
   try {
     const credentials = { cert: readFileSync(certificatePath), key: readFileSync(keyPath) };
-    return https.createServer({ ...SERVER_OPTIONS, ...credentials }, listener);
+    return https.createServer({ ...options, ...credentials }, app);
   } catch (error) {
     throw new OperationError(`TLS_CERTIFICATE_PATH and TLS_KEY_PATH are not a PEM pair: ${error}`);
   }

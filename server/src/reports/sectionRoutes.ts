@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { requireZipLocation } from '../geography/locateZip.ts';
 import { zipSchema } from '../geography/zipSchema.ts';
 import { defineRoute, type Route } from '../http/defineRoute.ts';
 import { getSectionComponentId, type Section } from './defineSection.ts';
@@ -30,12 +29,12 @@ function defineSectionRoute({ name, resultSchema }: Section): Route {
       'catalogUnavailable',
       'sectionFailed',
     ],
-    handle: ({ user, params, query }, { reportAccess, reports }) => {
+    handle: ({ user, params, query }, { reportAccess, sectionResponses }) => {
       reportAccess.requireAccess(user.id, params.vin);
-      const zip = query.zip ?? user.zip;
-      return reports.readSection(name, {
-        vehicle: reports.requireVehicle(params.vin),
-        location: zip ? requireZipLocation(zip) : null,
+      return sectionResponses.getResponse({
+        name,
+        vin: params.vin,
+        zip: query.zip ?? user.zip,
         mileage: query.mileage ?? null,
       });
     },
