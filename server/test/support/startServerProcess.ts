@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { expect, onTestFinished, vi } from 'vitest';
+import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
 
 export const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 export const PROXY_HEADERS = { 'X-Forwarded-Proto': 'https' };
@@ -63,7 +64,12 @@ export async function startServerProcess(
   nodeArguments = ['--import', 'tsx', 'src/main.ts'],
 ) {
   const port = await findFreePort();
-  const environment = { ...PRODUCTION_SETTINGS, PORT: String(port), ...settings };
+  const environment = {
+    ...PRODUCTION_SETTINGS,
+    PORT: String(port),
+    TMPDIR: createTemporaryDirectory(),
+    ...settings,
+  };
   const server = startProcess(nodeArguments, environment);
   await server.waitForOutput('Listening');
   const protocol = settings.TLS_KEY_PATH ? 'https' : 'http';
