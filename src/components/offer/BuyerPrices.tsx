@@ -20,8 +20,9 @@ interface BuyerPricesProps extends ModuleCardProps<'market'> {
 }
 
 function describeOffer({ target, walkAway }: BuyerOffer, askingPrice: number | null): string {
-  if (askingPrice === null)
+  if (askingPrice === null) {
     return 'Add the asking price first. If it is low, these prices drop too.';
+  }
   return askingPrice > walkAway
     ? `The seller has to come down ${formatDollars(askingPrice - walkAway)} to reach a fair price.`
     : `Reaching your target saves ${formatDollars(askingPrice - target)}.`;

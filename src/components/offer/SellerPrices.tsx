@@ -12,8 +12,9 @@ import { OfferBasis } from './OfferBasis';
 import { PriceLadder } from './PriceLadder';
 
 function describeTaxCredit({ taxCredit, retail }: SellerPlan, stateName: string | null): string {
-  if (taxCredit === null)
+  if (taxCredit === null) {
     return "This leaves out any tax credit for a trade-in, because your state's rule hasn't loaded.";
+  }
   const region = stateName === null ? 'At a national rate' : `In ${stateName}`;
   const savings = taxCredit === 0 ? 'no' : `${formatDollars(taxCredit)} of`;
   return `${region}, a trade-in saves ${savings} tax if your next vehicle is a used one at ${formatDollars(retail)}.`;

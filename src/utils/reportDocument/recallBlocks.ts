@@ -10,7 +10,7 @@ import {
 } from '../safety/recalls';
 import type { Block } from '../sticker/stickerLayout';
 import { createSection } from './createSection';
-import { createParagraph, stackBlocks } from './reportBlocks';
+import { createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 import { createTableRow } from './reportTable';
 
