@@ -3,7 +3,7 @@ import { useFutureValue } from '../../hooks/useFutureValue';
 import { useSectionData } from '../../hooks/useSections';
 import { formatDollars, joinDetails } from '../../utils/format';
 import { formatPercent } from '../../utils/ownership/formatOwnership';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 
 interface CostBasisNoteProps {
   vin: string;

@@ -5,9 +5,9 @@ import { COST_PARTS, type OwnershipCost } from '../../utils/ownership/ownershipC
 import { ColumnChart } from '../charts/ColumnChart';
 import { Column } from '../Column';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { COST_PART_STYLES } from './costParts';
-import { FigurePair } from './FigurePair';
+import { FigurePair } from '../FigurePair';
 import { formatYearLabel } from './timeAxis';
 
 interface CostChartProps {

@@ -10,7 +10,7 @@ import { ListCard } from '../ListCard';
 import { Row } from '../Row';
 import { SectionHeading } from '../SectionHeading';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { COST_PART_STYLES } from './costParts';
 import { formatYearLabel } from './timeAxis';
 

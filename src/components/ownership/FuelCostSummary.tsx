@@ -8,7 +8,7 @@ import type { ModuleCardProps } from '../report/defineModule';
 import { SectionPlaceholder } from '../report/SectionPlaceholder';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { describeFuelBasis, describeMissingFuelFigures } from './fuelCopy';
 import { ShareBar } from './ShareBar';
 

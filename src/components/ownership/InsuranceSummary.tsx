@@ -4,8 +4,8 @@ import { useOwnershipInputs } from '../../hooks/useOwnershipInputs';
 import { formatDollars } from '../../utils/format';
 import { BarRow } from '../charts/BarRow';
 import type { ModuleCardProps } from '../report/defineModule';
-import { Caption } from './Caption';
-import { FigurePair } from './FigurePair';
+import { Caption } from '../Caption';
+import { FigurePair } from '../FigurePair';
 import { COVERAGE_LEVELS, describeInsuranceBasis } from './insuranceCopy';
 
 export function InsuranceSummary({

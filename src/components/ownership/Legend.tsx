@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, type Tone } from '../../constants/theme';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 
 export interface LegendItem {
   label: string;

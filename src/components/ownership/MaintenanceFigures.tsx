@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDollars } from '../../utils/format';
 import type { MaintenanceProjection } from '../../utils/ownership/maintenance';
 import { PROJECTION_YEAR_COUNT } from '../../utils/ownership/projection';
-import { FigurePair } from './FigurePair';
+import { FigurePair } from '../FigurePair';
 
 interface MaintenanceFiguresProps {
   projection: MaintenanceProjection;

@@ -4,7 +4,7 @@ import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 
 interface OwnershipToggleProps {
   vin: string;

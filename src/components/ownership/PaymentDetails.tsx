@@ -8,7 +8,7 @@ import { formatDollarTick } from '../charts/formatTick';
 import { LineChart } from '../charts/LineChart';
 import { SectionHeading } from '../SectionHeading';
 import { StatStrip } from '../StatStrip';
-import { FigurePair } from './FigurePair';
+import { FigurePair } from '../FigurePair';
 import { OwnershipToggle } from './OwnershipToggle';
 import { formatMonthTick, listAnniversaryMonths, listChartMonths } from './timeAxis';
 import { TotalPriceSummary } from './TotalPriceSummary';

@@ -3,8 +3,8 @@ import { formatDollars, formatDollarsAndCents } from '../../utils/format';
 import type { Payment } from '../../utils/ownership/payment';
 import type { PaymentPlan } from '../../utils/ownership/paymentPlan';
 import { Column } from '../Column';
-import { Caption } from './Caption';
-import { FigurePair } from './FigurePair';
+import { Caption } from '../Caption';
+import { FigurePair } from '../FigurePair';
 
 const EXCESS_WARNINGS = {
   tradeIn: 'The trade-in exceeds the price, so there is nothing to finance.',

@@ -7,7 +7,7 @@ import type { ServiceVisit } from '../../utils/ownership/maintenance';
 import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 
 interface ServiceVisitRowProps {
   visit: ServiceVisit;

@@ -8,7 +8,7 @@ import { Column } from '../Column';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import {
   describeRemainingCoverage,
   describeTerm,

@@ -3,7 +3,7 @@ import { formatDate, formatMiles } from '../../utils/format';
 import type { WarrantyStatus } from '../../utils/ownership/warranty';
 import { Column } from '../Column';
 import { Text } from '../Text';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import {
   describeWarrantyAssumptions,
   WARRANTY_KINDS,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useMaintenanceProjection } from '../../hooks/useMaintenanceProjection';
 import { useMileage } from '../../hooks/useMileage';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { MaintenanceFigures } from './MaintenanceFigures';
 import { ServiceVisitRow } from './ServiceVisitRow';
 

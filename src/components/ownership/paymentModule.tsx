@@ -6,7 +6,7 @@ import { formatDollars, joinDetails } from '../../utils/format';
 import { formatPercent } from '../../utils/ownership/formatOwnership';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { StatStrip } from '../StatStrip';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { MissingPrice } from './MissingPrice';
 import { PRICE_SOURCE_LABELS } from './paymentCopy';
 import { PaymentFigures } from './PaymentFigures';

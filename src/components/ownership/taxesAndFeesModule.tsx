@@ -4,7 +4,7 @@ import { usePayment } from '../../hooks/usePayment';
 import { formatDollars } from '../../utils/format';
 import { describeTaxLimits } from '../../utils/ownership/tax';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
-import { Caption } from './Caption';
+import { Caption } from '../Caption';
 import { MissingPrice } from './MissingPrice';
 import { describeStartingTaxRate } from './paymentCopy';
 import { TotalPriceSummary } from './TotalPriceSummary';

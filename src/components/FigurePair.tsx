@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Column } from '../Column';
-import { Figure } from '../Figure';
-import { Row } from '../Row';
-import { Text } from '../Text';
+import { Column } from './Column';
+import { Figure } from './Figure';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface FigurePairProps {
   label: string;
@@ -12,7 +12,7 @@ interface FigurePairProps {
   sideValue: string;
 }
 
-/** A leading figure with a smaller one at the trailing edge. */
+/** A leading figure and a smaller one, which is left-aligned because it can wrap below the first. */
 export function FigurePair({
   sideLabel,
   sideValue,
@@ -21,7 +21,7 @@ export function FigurePair({
   return (
     <Row wrap rowGap={4} justify="space-between" align="flex-start">
       <Figure {...figureProps} />
-      <Column accessible align="flex-end" gap={2}>
+      <Column accessible gap={2}>
         <Text preset="overline" color="foregroundMuted">
           {sideLabel}
         </Text>

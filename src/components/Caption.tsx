@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from '../Text';
+import { Text, type TextProps } from './Text';
 
 /** Small muted text that qualifies the figure above it. */
 export function Caption(textProps: TextProps): ReactElement {
