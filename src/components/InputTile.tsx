@@ -28,28 +28,30 @@ export function InputTile({
 }: InputTileProps): ReactElement {
   const Icon = value === null ? Plus : Pencil;
   const spokenValue = `${value ?? 'not entered'}${isAssumed ? ', assumed' : ''}`;
+  const isNumeric = valuePreset === 'numeric';
 
   return (
     <Touchable aria-label={`${label}: ${spokenValue}`} onPress={onPress} style={styles.tile}>
-      <Text preset="overline" color="foregroundMuted">
-        {label}
-      </Text>
-      <Row gap={4}>
-        <Row wrap align="baseline" gap={6} rowGap={0} style={styles.value}>
-          <Text
-            numberOfLines={3}
-            preset={valuePreset}
-            color={value === null ? 'accent' : 'foreground'}
-          >
-            {value ?? 'Add'}
+      <Row gap={4} align="flex-start">
+        <Text fill preset="overline" color="foregroundMuted">
+          {label}
+        </Text>
+        <Icon size={14} color={value === null ? colors.accent : colors.neutral} />
+      </Row>
+      <Row wrap align="baseline" gap={6} rowGap={0}>
+        <Text
+          numberOfLines={isNumeric ? 1 : 3}
+          adjustsFontSizeToFit={isNumeric}
+          preset={valuePreset}
+          color={value === null ? 'accent' : 'foreground'}
+        >
+          {value ?? 'Add'}
+        </Text>
+        {isAssumed && (
+          <Text preset="small" color="warning">
+            assumed
           </Text>
-          {isAssumed && (
-            <Text preset="small" color="warning">
-              assumed
-            </Text>
-          )}
-        </Row>
-        <Icon size={15} color={value === null ? colors.accent : colors.neutral} />
+        )}
       </Row>
     </Touchable>
   );
@@ -60,9 +62,10 @@ const styles = StyleSheet.create({
     ...cardSurface,
     flex: 1,
     alignSelf: 'stretch',
-    paddingHorizontal: 14,
+    justifyContent: 'space-between',
+    paddingLeft: 14,
+    paddingRight: 12,
     paddingVertical: 10,
     borderRadius: radii.control,
   },
-  value: { flex: 1 },
 });

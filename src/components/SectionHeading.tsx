@@ -9,7 +9,7 @@ interface SectionHeadingProps {
   title: string;
   overline?: string;
   tone?: Tone;
-  /** A control at the trailing edge, usually a `Chip`. */
+  /** A control at the trailing edge, usually a `Chip`. It wraps before `title` does. */
   action?: ReactNode;
 }
 
@@ -20,8 +20,8 @@ export function SectionHeading({
   action,
 }: SectionHeadingProps): ReactElement {
   return (
-    <Row style={styles.heading}>
-      <Column fill gap={3}>
+    <Row wrap rowGap={0} justify="space-between" style={styles.heading}>
+      <Column gap={3} style={styles.titles}>
         {overline !== undefined && (
           <Text preset="overline" color={tone}>
             {overline}
@@ -38,4 +38,5 @@ export function SectionHeading({
 
 const styles = StyleSheet.create({
   heading: { marginTop: 8, paddingHorizontal: 4 },
+  titles: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors, radii } from '../constants/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Text } from './Text';
 
 export interface Stat {
@@ -14,16 +15,24 @@ interface StatStripProps {
   stats: Stat[];
 }
 
-/** Up to three small figures side by side. Renders nothing when no stat has a value. */
+/** Up to three small figures, stacked on a narrow screen. Renders nothing when none has a value. */
 export function StatStrip({ stats }: StatStripProps): ReactElement | null {
+  const isNarrow = useIsNarrow();
   const knownStats = stats.filter(stat => stat.value !== null);
   if (knownStats.length === 0) return null;
 
+  const layout = isNarrow ? stackedStyles : sideBySideStyles;
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, layout.strip]}>
       {knownStats.map(({ label, value, color }, index) => (
-        <View key={label} accessible style={[styles.cell, index > 0 && styles.dividedCell]}>
-          <Text preset="overline" color="foregroundMuted" align="center" style={styles.label}>
+        <View key={label} accessible style={[layout.cell, index > 0 && layout.divider]}>
+          <Text
+            preset="overline"
+            color="foregroundMuted"
+            align={isNarrow ? undefined : 'center'}
+            fill={isNarrow}
+            style={styles.label}
+          >
             {label}
           </Text>
           <Text preset="numericSmall" color={color} align="center">
@@ -36,13 +45,18 @@ export function StatStrip({ stats }: StatStripProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.control,
-  },
-  cell: { flex: 1, justifyContent: 'space-between', paddingHorizontal: 3, paddingVertical: 9 },
-  dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  strip: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.control },
   label: { fontSize: 10, letterSpacing: 0.6 },
+});
+
+const sideBySideStyles = StyleSheet.create({
+  strip: { flexDirection: 'row' },
+  cell: { flex: 1, justifyContent: 'space-between', paddingHorizontal: 4, paddingVertical: 9 },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+});
+
+const stackedStyles = StyleSheet.create({
+  strip: { paddingHorizontal: 12 },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 6 },
+  divider: { borderTopWidth: 1, borderTopColor: colors.outline },
 });

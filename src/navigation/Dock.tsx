@@ -7,6 +7,9 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { applyOpacity, colors, radii, sizes, spacing } from '../constants/theme';
 
+/** The dock has a fixed height, which larger labels would overflow. */
+const MAX_LABEL_SCALE = 1.3;
+
 /** The floating tab bar and scan button. */
 export function Dock({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
@@ -32,7 +35,7 @@ export function Dock({ state, descriptors, navigation, insets }: BottomTabBarPro
               style={styles.tab}
             >
               {options?.tabBarIcon?.({ focused, color: colors[color], size: 20 })}
-              <Text preset="smallBold" color={color} numberOfLines={1}>
+              <Text preset="smallBold" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {route.name}
               </Text>
               {badge !== undefined && (
@@ -71,13 +74,13 @@ const styles = StyleSheet.create({
   tabs: {
     flex: 1,
     flexDirection: 'row',
-    paddingHorizontal: 4,
+    paddingHorizontal: 10,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outlineStrong,
     backgroundColor: colors.card,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   badge: {
     position: 'absolute',
     top: 6,

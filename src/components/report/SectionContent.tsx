@@ -10,6 +10,16 @@ interface SectionContentProps<Name extends SectionName> {
   children: (data: Pick<SectionData, Name>) => ReactNode;
 }
 
+interface SectionBodyProps<Data> {
+  data: Data;
+  render: (data: Data) => ReactNode;
+}
+
+/** Calls `render` below the error boundary, which cannot catch an error of its own parent. */
+function SectionBody<Data>({ data, render }: SectionBodyProps<Data>): ReactNode {
+  return render(data);
+}
+
 /** Renders sections with their source, and contains a render error within their placeholder. */
 export function SectionContent<Name extends SectionName>({
   state,
@@ -25,7 +35,7 @@ export function SectionContent<Name extends SectionName>({
         renderPlaceholder({ status: 'error', error, retry: resetErrorBoundary })
       }
     >
-      {children(state.data)}
+      <SectionBody data={state.data} render={children} />
       <SourceNote credits={state.credits} outdatedParameters={state.outdatedParameters} />
     </ErrorBoundary>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type PressableProps, StyleSheet } from 'react-native';
-import { radii } from '../../constants/theme';
+import { colors, radii } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { cardSurface } from '../Card';
 import { Column } from '../Column';
 import { Row } from '../Row';
@@ -9,7 +10,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { VehicleImage, type VehicleImageProps } from './VehicleImage';
 
-const MIN_HEIGHT = 96;
+const SKELETON_HEIGHT = 100;
 
 export interface VehicleRowProps extends Omit<PressableProps, 'style' | 'children'> {
   image: Omit<VehicleImageProps, 'style'>;
@@ -18,7 +19,7 @@ export interface VehicleRowProps extends Omit<PressableProps, 'style' | 'childre
   captions: string[];
   /** The bottom line, usually a figure and a status. */
   children?: ReactNode;
-  /** Spans the full width under the picture, which a taller row would crop. */
+  /** Spans the full width at the bottom of the row. */
   footer?: ReactNode;
 }
 
@@ -31,24 +32,32 @@ export function VehicleRow({
   footer,
   ...pressableProps
 }: VehicleRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
+  const details = (
+    <Column gap={6}>
+      <Column gap={0}>
+        {captions.filter(Boolean).map(caption => (
+          <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
+            {caption}
+          </Text>
+        ))}
+      </Column>
+      {children}
+    </Column>
+  );
+
   return (
     <Touchable style={styles.row} {...pressableProps}>
-      <Row gap={0} align="stretch" style={styles.body}>
+      <Row gap={12} style={styles.body}>
         <VehicleImage {...image} style={styles.image} />
-        <Column fill gap={8} style={styles.content}>
-          <Column gap={0}>
-            <Text preset="cardTitle" numberOfLines={2}>
-              {title}
-            </Text>
-            {captions.filter(Boolean).map(caption => (
-              <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
-                {caption}
-              </Text>
-            ))}
-          </Column>
-          {children}
+        <Column fill gap={0} style={styles.text}>
+          <Text preset="cardTitle" numberOfLines={isNarrow ? 3 : 2}>
+            {title}
+          </Text>
+          {!isNarrow && details}
         </Column>
       </Row>
+      {isNarrow && <Column style={styles.narrowDetails}>{details}</Column>}
       {footer}
     </Touchable>
   );
@@ -57,15 +66,22 @@ export function VehicleRow({
 export function VehicleRowSkeleton(): ReactElement {
   return (
     <Column accessible role="progressbar" aria-label="Loading">
-      <Skeleton height={MIN_HEIGHT} radius={radii.row} />
-      <Skeleton height={MIN_HEIGHT} radius={radii.row} />
+      <Skeleton height={SKELETON_HEIGHT} radius={radii.row} />
+      <Skeleton height={SKELETON_HEIGHT} radius={radii.row} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { ...cardSurface, borderRadius: radii.row, overflow: 'hidden' },
-  body: { minHeight: MIN_HEIGHT },
-  image: { width: '35%' },
-  content: { justifyContent: 'space-between', paddingHorizontal: 12, paddingVertical: 11 },
+  body: { padding: 6, paddingRight: 12 },
+  // A fixed shape, because a photo that stretched with the row would be cropped through the car.
+  image: {
+    width: '35%',
+    aspectRatio: 4 / 3,
+    borderRadius: radii.tile,
+    backgroundColor: colors.cardRaised,
+  },
+  text: { paddingVertical: 4 },
+  narrowDetails: { paddingHorizontal: 12, paddingBottom: 10 },
 });
