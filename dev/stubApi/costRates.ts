@@ -19,4 +19,10 @@ export const STUB_COST_RATES: CostRates = {
     electricity: { price: 0.15, area: 'Georgia' },
   },
   depreciationRates: [0.1, 0.1, 0.1, 0.1, 0.1],
+  sources: {
+    tax: { source: 'Sample tax rates', asOf: '2026-10' },
+    fuel: { source: 'Sample fuel prices', asOf: '2026-12-28' },
+    electricity: { source: 'Sample electricity prices', asOf: '2026-08' },
+    depreciation: [{ source: 'Sample resale rates', asOf: '2025' }],
+  },
 };

@@ -27,6 +27,8 @@ const energyPriceSchema = z
   })
   .meta({ id: 'EnergyPrice' });
 
+const sourceSchema = z.object({ source: z.string(), asOf: z.string() });
+
 export const costRatesSchema = z
   .object({
     stateName: z.string().nullable().describe('Null when the figures are national.'),
@@ -44,6 +46,12 @@ export const costRatesSchema = z
     depreciationRates: z
       .array(z.number())
       .describe('The share of its value that the vehicle loses in each of the next five years.'),
+    sources: z.object({
+      tax: sourceSchema,
+      fuel: sourceSchema,
+      electricity: sourceSchema,
+      depreciation: z.array(sourceSchema).describe('Empty when every rate is an assumption.'),
+    }),
   })
   .meta({ id: 'CostRates' });
 

@@ -5,18 +5,21 @@ import {
 } from '../reports/defineSection.ts';
 import { getAgeYears } from './classifyVehicle.ts';
 import { type CostRates, costRatesSchema, type TaxRule } from './costRatesSchema.ts';
-import { getDepreciationRate } from './getDepreciationRate.ts';
+import { getDepreciationRate, listDepreciationSources } from './depreciation.ts';
 import { listProjectionAges } from './listProjectionAges.ts';
 import { findStateCode, STATE_NAMES, type StateCode } from './states.ts';
-import { ELECTRICITY_CENTS_PER_KWH } from './tables/electricityPrices.ts';
 import {
-  FUEL_PRICES_AS_OF,
+  ELECTRICITY_CENTS_PER_KWH,
+  ELECTRICITY_PRICES_SOURCE,
+} from './tables/electricityPrices.ts';
+import {
+  FUEL_PRICES_SOURCE,
   FUEL_REGIONS,
   GRADE_SURCHARGES,
   NATIONAL_FUEL_REGION,
   STATE_REGULAR_PRICES,
 } from './tables/fuelPrices.ts';
-import { MICHIGAN_TRADE_IN_CAP, STATE_TAX_RULES } from './tables/taxRules.ts';
+import { MICHIGAN_TRADE_IN_CAPS, STATE_TAX_RULES, TAX_RULES_SOURCE } from './tables/taxRules.ts';
 
 // The starting loan terms are assumptions.
 const TYPICAL_LOAN = { newAprPct: 7, usedAprPct: 9.5, termMonths: 60 };
@@ -41,9 +44,7 @@ function getTaxRule(stateCode: StateCode | null, now: Date): TaxRule {
 
   const rule = { ...DEFAULT_TAX_RULE, ...STATE_TAX_RULES[stateCode] };
   if (stateCode !== 'MI') return rule;
-
-  const { year, amount, yearlyIncrease } = MICHIGAN_TRADE_IN_CAP;
-  return { ...rule, maxTradeInCredit: amount + (now.getUTCFullYear() - year) * yearlyIncrease };
+  return { ...rule, maxTradeInCredit: MICHIGAN_TRADE_IN_CAPS[now.getUTCFullYear()] ?? null };
 }
 
 function getEnergyPrices(stateCode: StateCode | null): CostRates['energyPrices'] {
@@ -73,18 +74,25 @@ export function readCostRates(
   now: Date,
 ): SectionResult<CostRates> {
   const stateCode = findStateCode(location);
+  const ages = listProjectionAges(vehicle, now);
   return {
     status: 'available',
-    source: 'Estimate: states, EIA, iSeeCars',
-    asOf: FUEL_PRICES_AS_OF,
+    source: 'Estimate from public averages',
+    asOf: FUEL_PRICES_SOURCE.asOf,
     data: {
       stateName: stateCode && STATE_NAMES[stateCode],
       tax: getTaxRule(stateCode, now),
       loan: getAgeYears(vehicle, now) >= OLD_VEHICLE_AGE_YEARS ? OLD_VEHICLE_LOAN : TYPICAL_LOAN,
       energyPrices: getEnergyPrices(stateCode),
-      depreciationRates: listProjectionAges(vehicle, now).map(ageYears =>
+      depreciationRates: ages.map(ageYears =>
         Number(getDepreciationRate(vehicle, ageYears).toFixed(3)),
       ),
+      sources: {
+        tax: TAX_RULES_SOURCE,
+        fuel: FUEL_PRICES_SOURCE,
+        electricity: ELECTRICITY_PRICES_SOURCE,
+        depreciation: listDepreciationSources(vehicle, ages),
+      },
     },
   };
 }

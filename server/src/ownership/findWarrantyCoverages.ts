@@ -1,7 +1,7 @@
 import type { Vehicle } from '../decoder/vehicleSchema.ts';
 import { classifyVehicle, getMakeKey, hasTractionBattery } from './classifyVehicle.ts';
 import {
-  FIRST_SOURCED_YEAR,
+  SOURCED_YEARS,
   type Term,
   TYPICAL_BATTERY_TERM,
   TYPICAL_CORROSION_TERM,
@@ -35,6 +35,11 @@ function convertTerm([months, miles]: Term): WarrantyCoverage['term'] {
   return { months, miles };
 }
 
+/** Returns the sourced model year that is nearest to that of `vehicle`. */
+export function getTermsYear(vehicle: Vehicle): number {
+  return Math.min(Math.max(vehicle.year, SOURCED_YEARS.first), SOURCED_YEARS.last);
+}
+
 /** Returns no coverages for an unlisted make, or for a motorcycle of a make that also builds cars. */
 export function findWarrantyCoverages(vehicle: Vehicle): WarrantyCoverage[] {
   const makeTerms = WARRANTY_TERMS_BY_MAKE[getMakeKey(vehicle)];
@@ -61,7 +66,7 @@ export function findWarrantyCoverages(vehicle: Vehicle): WarrantyCoverage[] {
       kind,
       term: convertTerm(term),
       laterOwnerTerm: laterOwnerTerm ? convertTerm(laterOwnerTerm) : null,
-      isAssumed: row.isAssumed === true || vehicle.year < FIRST_SOURCED_YEAR,
+      isAssumed: row.isAssumed === true || vehicle.year !== getTermsYear(vehicle),
     };
   });
 }

@@ -14,9 +14,9 @@ import {
 import { listProjectionAges } from './listProjectionAges.ts';
 import { findStateCode, STATE_NAMES } from './states.ts';
 import {
-  INSURANCE_AS_OF,
   PREMIUM_INFLATION_FACTOR,
   type Premiums,
+  PREMIUMS_SOURCE,
   STATE_PREMIUMS,
 } from './tables/insurancePremiums.ts';
 
@@ -81,8 +81,7 @@ export function readInsurance(
 
   return {
     status: 'available',
-    source: 'Estimate from NAIC and BLS data',
-    asOf: INSURANCE_AS_OF,
+    ...PREMIUMS_SOURCE,
     data: {
       stateName: stateCode && STATE_NAMES[stateCode],
       defaultLevel: currentAgeYears >= LIABILITY_ONLY_AGE_YEARS ? 'liability' : 'standard',

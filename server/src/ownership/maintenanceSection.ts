@@ -8,7 +8,7 @@ import { classifyVehicle, getMakeKey, isLuxuryMake } from './classifyVehicle.ts'
 import { type Maintenance, maintenanceSchema } from './maintenanceSchema.ts';
 import {
   AVERAGE_YEARLY_COST,
-  MAINTENANCE_AS_OF,
+  MAINTENANCE_SOURCE,
   REPAIR_RATES,
   SERVICE_GROUPS,
   UNLISTED_LUXURY_YEARLY_COST,
@@ -49,8 +49,7 @@ export function readMaintenance({ vehicle }: SectionRequest): SectionResult<Main
 
   return {
     status: 'available',
-    source: 'Estimate using RepairPal data',
-    asOf: MAINTENANCE_AS_OF,
+    ...MAINTENANCE_SOURCE,
     data: { services, repairRates },
   };
 }

@@ -1,8 +1,7 @@
 import { and, eq, gte, min, sql } from 'drizzle-orm';
 import { listings } from '../database/catalogSchema/listings.ts';
 import { defineSection } from '../reports/defineSection.ts';
-import { findWarrantyCoverages } from './findWarrantyCoverages.ts';
-import { WARRANTY_AS_OF } from './tables/warrantyTerms.ts';
+import { findWarrantyCoverages, getTermsYear } from './findWarrantyCoverages.ts';
 import { warrantySchema } from './warrantySchema.ts';
 
 export const warrantySection = defineSection({
@@ -28,8 +27,8 @@ export const warrantySection = defineSection({
       });
       return {
         status: 'available',
-        source: 'Compiled factory warranty terms',
-        asOf: WARRANTY_AS_OF,
+        source: 'Usual factory terms',
+        asOf: String(getTermsYear(vehicle)),
         data: { coverages: findWarrantyCoverages(vehicle), inServiceDate: row?.date ?? null },
       };
     };

@@ -37,7 +37,9 @@ test("a state with its own gasoline price keeps its region's diesel price", () =
 test.each([
   ['2026-12-31', 12_000],
   ['2027-01-02', 13_000],
-])("Michigan's trade-in cap on %s is %i", (date, expectedCap) => {
+  ['2028-12-31', 14_000],
+  ['2029-01-02', null],
+])("Michigan's trade-in cap on %s is %s", (date, expectedCap) => {
   expect(readSectionData(readCostRates, { zip: '48201', date }).tax.maxTradeInCredit).toBe(
     expectedCap,
   );
@@ -51,3 +53,17 @@ test('the rates of a new EV compound to the published five-year loss', () => {
 
   expect(1 - depreciationRates.reduce((share, rate) => share * (1 - rate), 1)).toBeCloseTo(0.588);
 });
+
+test.each([
+  [2026, 'gasoline', ['2025']],
+  [2023, 'gasoline', ['2025', '2017']],
+  [2015, 'gasoline', ['2017']],
+  [2015, 'electric', []],
+] as const)(
+  'the depreciation of a %i %s vehicle cites data of %j',
+  (year, powertrain, expectedDates) => {
+    const { sources } = readSectionData(readCostRates, { year, powertrain });
+
+    expect(sources.depreciation.map(({ asOf }) => asOf)).toEqual(expectedDates);
+  },
+);

@@ -41,8 +41,13 @@ test('a gasoline vehicle has no battery coverage', () => {
   expect(findCoverage('battery', { make: 'TOYOTA' })).toBeUndefined();
 });
 
-test('marks terms before 2012 as assumed', () => {
-  expect(findCoverage('basic', { year: 2003 })?.isAssumed).toBe(true);
+test.each([
+  [2011, true],
+  [2012, false],
+  [2027, false],
+  [2028, true],
+])('the terms of model year %i have isAssumed %s', (year, isAssumed) => {
+  expect(findCoverage('basic', { year })?.isAssumed).toBe(isAssumed);
 });
 
 test("a Honda motorcycle does not get Honda's car terms", () => {

@@ -1,6 +1,9 @@
 import type { VehicleClass } from '../classifyVehicle.ts';
 
-/** iSeeCars, 2025: the share of its value that a new vehicle loses in five years. */
+export const EARLY_LOSSES_SOURCE = { source: 'iSeeCars resale study', asOf: '2025' };
+export const LATER_LOSSES_SOURCE = { source: 'Resale rates from US listings', asOf: '2017' };
+
+/** iSeeCars: the share of its value that a new vehicle loses in five years. */
 export const FIVE_YEAR_LOSSES = {
   overall: 0.456,
   pickup: 0.404,
@@ -12,7 +15,7 @@ export const FIVE_YEAR_LOSSES = {
 /** An assumption: each year's share of the logarithm of the five-year loss. */
 export const EARLY_YEAR_WEIGHTS = [0.3, 0.19, 0.17, 0.17, 0.17];
 
-/** The mean yearly loss at ages 5 to 11, computed from US used-vehicle listings of 2017. */
+/** The mean yearly loss at ages 5 to 11, computed from US used-vehicle listings. */
 export const LATER_YEARLY_LOSSES: Record<VehicleClass, number> = {
   car: 0.091,
   luxuryCar: 0.116,

@@ -1,6 +1,11 @@
 import type { StateCode } from '../states.ts';
 
-/** EIA Electric Power Monthly, table 5.6.A: residential prices in August 2026. */
+export const ELECTRICITY_PRICES_SOURCE = {
+  source: 'Energy Dept. electricity prices',
+  asOf: '2026-08',
+};
+
+/** EIA Electric Power Monthly, table 5.6.A: residential prices. */
 export const ELECTRICITY_CENTS_PER_KWH: Record<StateCode | 'US', number> = {
   US: 18.16,
   AL: 16.33,

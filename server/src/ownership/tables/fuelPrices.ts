@@ -1,7 +1,7 @@
-// EIA weekly retail prices on FUEL_PRICES_AS_OF, in dollars a gallon.
+// EIA weekly retail prices, in dollars a gallon.
 import type { StateCode } from '../states.ts';
 
-export const FUEL_PRICES_AS_OF = '2026-12-28';
+export const FUEL_PRICES_SOURCE = { source: 'Energy Dept. fuel prices', asOf: '2026-12-28' };
 
 interface FuelRegion {
   name: string;

@@ -5,7 +5,10 @@ export type Premiums = [liability: number, collision: number, comprehensive: num
 /** BLS motor vehicle insurance index (CUUR0000SETE): August 2026 over 2023. */
 export const PREMIUM_INFLATION_FACTOR = 1.185;
 
-export const INSURANCE_AS_OF = '2026-08-31';
+export const PREMIUMS_SOURCE = {
+  source: 'Regulators’ 2023 premiums, plus inflation',
+  asOf: '2026-08',
+};
 
 /** NAIC average premiums for private passenger vehicles in 2023, in dollars a year. */
 export const STATE_PREMIUMS: Record<StateCode, Premiums> = {

@@ -2,10 +2,10 @@ import type { Vehicle } from '../../decoder/vehicleSchema.ts';
 import { hasTractionBattery } from '../classifyVehicle.ts';
 import type { Maintenance, MaintenanceService } from '../maintenanceSchema.ts';
 
-/** The date of the last review of this file. */
-export const MAINTENANCE_AS_OF = '2027-01-08';
+/** RepairPal does not date its averages. 2019 is their probable year. */
+export const MAINTENANCE_SOURCE = { source: 'Estimate scaled by RepairPal data', asOf: '2019' };
 
-/** RepairPal's yearly averages with repairs, undated and probably of 2019. Only ratios are used. */
+/** RepairPal's yearly averages with repairs. Only ratios are used. */
 export const AVERAGE_YEARLY_COST = 652;
 export const YEARLY_COSTS_BY_MAKE: Record<string, number> = {
   ACURA: 501,

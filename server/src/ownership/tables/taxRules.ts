@@ -1,12 +1,18 @@
-// State taxes on a purchase from a dealer, from two compilations of state rules (October 2026).
+// State taxes on a purchase from a dealer, from two compilations of state rules.
 // Local rates are excluded. docs/ownership-estimates.md lists the states where sources conflict.
 import type { TaxRule } from '../costRatesSchema.ts';
 import type { StateCode } from '../states.ts';
 
 type StateTaxRule = Pick<TaxRule, 'ratePct'> & Partial<TaxRule>;
 
-/** The cap rises by `yearlyIncrease` each January. */
-export const MICHIGAN_TRADE_IN_CAP = { year: 2026, amount: 12_000, yearlyIncrease: 1000 };
+export const TAX_RULES_SOURCE = { source: 'State tax rates', asOf: '2026-10' };
+
+/** By calendar year. Public Acts 1 and 2 of 2018 remove the cap from 2029. */
+export const MICHIGAN_TRADE_IN_CAPS: Record<number, number> = {
+  2026: 12_000,
+  2027: 13_000,
+  2028: 14_000,
+};
 
 /** A state without `tradeInCredit` deducts the whole trade-in from the taxable amount. */
 export const STATE_TAX_RULES: Record<StateCode, StateTaxRule> = {

@@ -1,11 +1,8 @@
 // US new-vehicle warranty terms, from two compilations of the makers' warranty pages.
 // Corrosion terms are the current ones; applying them to earlier model years is an assumption.
 
-/** The date of the last review of this file. */
-export const WARRANTY_AS_OF = '2027-01-08';
-
-/** The compilations start at this model year. */
-export const FIRST_SOURCED_YEAR = 2012;
+/** The model years that the compilations cover. */
+export const SOURCED_YEARS = { first: 2012, last: 2027 };
 
 /** A null `miles` is unlimited. */
 export type Term = [months: number, miles: number | null];

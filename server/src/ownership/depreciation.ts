@@ -1,9 +1,12 @@
 import type { Vehicle } from '../decoder/vehicleSchema.ts';
 import { classifyVehicle } from './classifyVehicle.ts';
+import type { CostRates } from './costRatesSchema.ts';
 import {
+  EARLY_LOSSES_SOURCE,
   EARLY_YEAR_WEIGHTS,
   FIVE_YEAR_LOSSES,
   LATER_ELECTRIC_YEARLY_LOSS,
+  LATER_LOSSES_SOURCE,
   LATER_YEARLY_LOSSES,
 } from './tables/depreciationRates.ts';
 
@@ -20,4 +23,16 @@ export function getDepreciationRate(vehicle: Vehicle, ageYears: number): number 
   return vehicle.powertrain === 'electric'
     ? LATER_ELECTRIC_YEARLY_LOSS
     : LATER_YEARLY_LOSSES[classifyVehicle(vehicle)];
+}
+
+/** Returns the sources of the rates that `getDepreciationRate` gives `vehicle` at `ages`. */
+export function listDepreciationSources(
+  vehicle: Vehicle,
+  ages: number[],
+): CostRates['sources']['depreciation'] {
+  const laterSources = vehicle.powertrain === 'electric' ? [] : [LATER_LOSSES_SOURCE];
+  const sources = ages.flatMap(ageYears =>
+    ageYears < EARLY_YEAR_WEIGHTS.length ? EARLY_LOSSES_SOURCE : laterSources,
+  );
+  return [...new Set(sources)];
 }
