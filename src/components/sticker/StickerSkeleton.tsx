@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { STICKER_SIZE } from '../../utils/sticker/stickerLayout';
+import { PAGE_SIZE } from '../../utils/documents/page';
 import { Card } from '../Card';
 import { Skeleton } from '../Skeleton';
 
@@ -17,5 +17,5 @@ export function StickerSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { aspectRatio: STICKER_SIZE.width / STICKER_SIZE.height, justifyContent: 'space-between' },
+  card: { aspectRatio: PAGE_SIZE.width / PAGE_SIZE.height, justifyContent: 'space-between' },
 });

@@ -2,10 +2,10 @@ import { printColors } from '../../constants/theme';
 import type { PrintableDocument } from '../../services/documents/Documents';
 import type { Drawing } from '../documents/drawing';
 import { drawText } from '../documents/drawText';
+import { type Block, PAGE_SIZE, stackBlocks } from '../documents/page';
 import { renderDocument } from '../documents/renderDocument';
 import { renderSvg } from '../documents/renderSvg';
 import { formatDate, joinDetails } from '../format';
-import type { Block } from '../sticker/stickerLayout';
 import { formatVehicleName } from '../vehicleNames';
 import { createMissingSectionsBlock } from './createSection';
 import { createListingsBlock, createValueBlock } from './marketBlocks';
@@ -21,7 +21,6 @@ import {
   createWarrantyBlock,
 } from './ownershipBlocks';
 import { createRecallsBlock } from './recallBlocks';
-import { PAGE_SIZE, stackBlocks } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 import {
   createComplaintsBlock,

@@ -1,7 +1,7 @@
 import type { SectionData } from '../../services/api/sectionTypes';
+import { type Block, EMPTY_BLOCK, stackBlocks } from '../documents/page';
 import { formatDate } from '../format';
-import type { Block } from '../sticker/stickerLayout';
-import { createHeading, createParagraph, EMPTY_BLOCK, stackBlocks } from './reportBlocks';
+import { createHeading, createParagraph } from './reportBlocks';
 import {
   PRINTED_SECTION_NAMES,
   type PrintedSection,

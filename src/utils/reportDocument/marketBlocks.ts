@@ -1,4 +1,5 @@
 import type { DealerListing } from '../../services/api/generated/schema';
+import type { Block } from '../documents/page';
 import { formatCount, formatDollars, formatMiles, formatOptional, joinDetails } from '../format';
 import { describeListingStatus } from '../market/dealerListings';
 import {
@@ -8,7 +9,6 @@ import {
   getMarketValues,
 } from '../market/marketValues';
 import { getPriceVerdict, type PriceVerdict } from '../market/priceVerdict';
-import type { Block } from '../sticker/stickerLayout';
 import { createSection } from './createSection';
 import { createFigureRow, createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';

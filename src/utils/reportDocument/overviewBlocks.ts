@@ -1,28 +1,20 @@
 import { printColors } from '../../constants/theme';
 import { drawText } from '../documents/drawText';
+import { type Block, CORNER_RADIUS, EMPTY_BLOCK, PAGE_SIZE, stackBlocks } from '../documents/page';
+import { formatVehicleTitle, listSpecifications } from '../documents/vehicleFacts';
 import { formatCount, formatDollars, formatMiles, formatOptional, joinDetails } from '../format';
 import { findOdometerWarning } from '../market/mileageCheck';
 import { ADVISORY_COPY } from '../safety/advisoryCopy';
 import { listAdvisories } from '../safety/recalls';
-import { listSpecifications } from '../sticker/buildSticker';
-import { type Block, CORNER_RADIUS } from '../sticker/stickerLayout';
-import { formatVehicleName } from '../vehicleNames';
 import { describeCredit } from './createSection';
-import {
-  createAlert,
-  createHeading,
-  createParagraph,
-  EMPTY_BLOCK,
-  PAGE_SIZE,
-  stackBlocks,
-} from './reportBlocks';
+import { createAlert, createHeading, createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 
 const TITLE_HEIGHT = 104;
 const TITLE_PADDING = 20;
 
 export function createTitleBlock({ vehicle, enteredMileage, askingPrice }: ReportFacts): Block {
-  const title = [formatVehicleName(vehicle), vehicle.displayTrim].filter(Boolean).join(' ');
+  const title = formatVehicleTitle(vehicle);
   const details = joinDetails([
     vehicle.vin,
     formatOptional(enteredMileage, formatMiles),

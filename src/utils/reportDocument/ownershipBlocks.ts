@@ -1,3 +1,5 @@
+import { type Block, stackBlocks } from '../documents/page';
+import { listFuelFigures } from '../documents/vehicleFacts';
 import { formatDollars, formatOptional, joinDetails } from '../format';
 import {
   describeRemainingCoverage,
@@ -6,10 +8,8 @@ import {
   WARRANTY_KINDS,
   WARRANTY_STATES,
 } from '../ownership/warrantyCopy';
-import { listFuelFigures } from '../sticker/buildSticker';
-import type { Block } from '../sticker/stickerLayout';
 import { createSection, describeCredits } from './createSection';
-import { createFigureRow, createHeading, createParagraph, stackBlocks } from './reportBlocks';
+import { createFigureRow, createHeading, createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 import { createTableRow } from './reportTable';
 

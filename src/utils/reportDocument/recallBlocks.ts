@@ -1,4 +1,5 @@
 import type { Recall } from '../../services/api/generated/schema';
+import type { Block } from '../documents/page';
 import { formatCount, formatDate, formatOptional, joinDetails } from '../format';
 import { formatList } from '../ownership/formatOwnership';
 import { ADVISORY_COPY } from '../safety/advisoryCopy';
@@ -8,7 +9,6 @@ import {
   listAdvisories,
   sortByUrgency,
 } from '../safety/recalls';
-import type { Block } from '../sticker/stickerLayout';
 import { createSection } from './createSection';
 import { createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';

@@ -3,10 +3,7 @@ import type { Shape } from '../documents/drawing';
 import { drawStars } from '../documents/drawStars';
 import { drawText } from '../documents/drawText';
 import { fitText, LINE_HEIGHT } from '../documents/fitText';
-import { sumValues } from '../math';
-import { type Block, STICKER_SIZE } from '../sticker/stickerLayout';
-
-export const PAGE_SIZE = STICKER_SIZE;
+import { type Block, createSpacer, EMPTY_BLOCK, PAGE_SIZE, stackBlocks } from '../documents/page';
 
 /** A longer paragraph gets a smaller font, so that every block fits on one page. */
 const MAX_PARAGRAPH_HEIGHT = 540;
@@ -20,26 +17,10 @@ const PARAGRAPH_STYLES = {
   caption: { font: 'regular', maxFontSize: 8, fill: printColors.foregroundMuted },
 } as const;
 
-export interface PrintedFigure {
+interface PrintedFigure {
   label: string;
   /** A number is a star count. */
   value: string | number;
-}
-
-function createSpacer(height: number): Block {
-  return { height, drawShapes: () => [] };
-}
-
-export const EMPTY_BLOCK = createSpacer(0);
-
-/** Joins `blocks` into one that no page break can split. */
-export function stackBlocks(blocks: Block[]): Block {
-  const heights = blocks.map(({ height }) => height);
-  return {
-    height: sumValues(heights),
-    drawShapes: y =>
-      blocks.flatMap((block, index) => block.drawShapes(y + sumValues(heights.slice(0, index)))),
-  };
 }
 
 /** An empty or null `text` takes no space. */

@@ -1,9 +1,9 @@
 import { printColors } from '../../constants/theme';
 import type { DocumentFont } from '../documents/documentFonts';
 import { drawText } from '../documents/drawText';
+import { type Block, PAGE_SIZE, stackBlocks } from '../documents/page';
 import { formatCount } from '../format';
-import type { Block } from '../sticker/stickerLayout';
-import { createParagraph, PAGE_SIZE, stackBlocks } from './reportBlocks';
+import { createParagraph } from './reportBlocks';
 
 const ROW_HEIGHT = 18;
 const FIGURE_COLUMN_WIDTH = 72;

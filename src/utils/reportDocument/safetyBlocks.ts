@@ -1,8 +1,8 @@
+import type { Block } from '../documents/page';
+import { listRatings } from '../documents/vehicleFacts';
 import { formatCount, formatInteger, joinDetails } from '../format';
 import { describeHarm, formatComplaintPeriod } from '../safety/complaints';
 import { getInvestigationOutcome, INVESTIGATION_OUTCOMES } from '../safety/investigations';
-import { listRatings } from '../sticker/buildSticker';
-import type { Block } from '../sticker/stickerLayout';
 import { createSection } from './createSection';
 import { createFigureRow, createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';

@@ -1,8 +1,9 @@
 import { printColors } from '../../constants/theme';
 import type { Shape } from '../documents/drawing';
 import { drawText } from '../documents/drawText';
+import { type Block, CORNER_RADIUS } from '../documents/page';
 import type { Sticker } from './buildSticker';
-import { type Block, CONTENT, CORNER_RADIUS, TEXT_STYLES } from './stickerLayout';
+import { CONTENT, TEXT_STYLES } from './stickerLayout';
 
 const HEIGHT = 86;
 const LEGEND_BOX = { x: CONTENT.x + 122, width: CONTENT.width - 244, height: 14 };

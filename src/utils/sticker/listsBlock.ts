@@ -2,8 +2,9 @@ import { printColors } from '../../constants/theme';
 import type { Shape } from '../documents/drawing';
 import { drawText } from '../documents/drawText';
 import { fitText } from '../documents/fitText';
+import type { Block } from '../documents/page';
 import type { Sticker } from './buildSticker';
-import { type Block, CONTENT, TEXT_STYLES } from './stickerLayout';
+import { CONTENT, TEXT_STYLES } from './stickerLayout';
 
 const COLUMN_GAP = 20;
 const HEADING_HEIGHT = 24;

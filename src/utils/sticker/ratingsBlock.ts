@@ -1,8 +1,9 @@
 import type { Shape } from '../documents/drawing';
 import { drawStars } from '../documents/drawStars';
 import { drawText } from '../documents/drawText';
+import type { Block } from '../documents/page';
 import type { Sticker } from './buildSticker';
-import { type Block, CONTENT, TEXT_STYLES } from './stickerLayout';
+import { CONTENT, TEXT_STYLES } from './stickerLayout';
 
 const STAR_SIZE = 20;
 const CELL_WIDTH = 5 * STAR_SIZE;

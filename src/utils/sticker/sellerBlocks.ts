@@ -1,9 +1,10 @@
 import { printColors } from '../../constants/theme';
 import { drawText } from '../documents/drawText';
 import { fitText, LINE_HEIGHT, splitParagraphs } from '../documents/fitText';
+import type { Block } from '../documents/page';
 import { joinDetails } from '../format';
 import type { Sticker } from './buildSticker';
-import { type Block, CONTENT, TEXT_STYLES } from './stickerLayout';
+import { CONTENT, TEXT_STYLES } from './stickerLayout';
 
 const PRICE_LABEL_COLUMN = { x: CONTENT.x, width: 150 };
 const PRICE_COLUMN = {

@@ -2,9 +2,10 @@ import { printColors } from '../../constants/theme';
 import { drawBarcode } from '../documents/drawBarcode';
 import type { Shape } from '../documents/drawing';
 import { drawText } from '../documents/drawText';
+import { CORNER_RADIUS, PAGE_SIZE } from '../documents/page';
 import { joinDetails } from '../format';
 import type { Sticker } from './buildSticker';
-import { CONTENT, CORNER_RADIUS, STICKER_SIZE, TEXT_STYLES } from './stickerLayout';
+import { CONTENT, TEXT_STYLES } from './stickerLayout';
 
 export const HEADER_HEIGHT = 114;
 export const FOOTER_Y = 630;
@@ -16,7 +17,7 @@ const DISCLAIMER =
 /** Draws the paper, its outline and the header. */
 export function drawHeader({ title, vin, mileage }: Sticker): Shape[] {
   const { paper, header, headerAccent } = printColors;
-  const { width, height } = STICKER_SIZE;
+  const { width, height } = PAGE_SIZE;
   const subtitle = joinDetails([`VIN ${vin}`, mileage]);
   // Inset, so that the outer half of the stroke stays inside the drawing.
   const outline = { kind: 'rect', x: 1, y: 1, width: width - 2, stroke: header } as const;
@@ -31,7 +32,7 @@ export function drawHeader({ title, vin, mileage }: Sticker): Shape[] {
 }
 
 export function drawFooter({ vin, sources }: Sticker): Shape[] {
-  const barcodeX = (STICKER_SIZE.width - BARCODE_WIDTH) / 2;
+  const barcodeX = (PAGE_SIZE.width - BARCODE_WIDTH) / 2;
   return [
     drawBarcode(vin, { x: barcodeX, y: FOOTER_Y, width: BARCODE_WIDTH, height: 42 }),
     ...drawText(DISCLAIMER, { ...CONTENT, ...TEXT_STYLES.disclaimer, y: FOOTER_Y + 49 }),

@@ -1,10 +1,3 @@
-import type { Shape } from '../documents/drawing';
-
-/** US Letter inside half-inch margins, in points. */
-export const STICKER_SIZE = { width: 540, height: 720 };
-
-export const CORNER_RADIUS = 12;
-
 /** The horizontal extent of the content. */
 export const CONTENT = { x: 24, width: 492 };
 
@@ -20,10 +13,3 @@ export const TEXT_STYLES = {
   disclaimer: { font: 'regular', maxFontSize: 10.5, textAnchor: 'middle' },
   footnote: { font: 'regular', maxFontSize: 8.5, textAnchor: 'middle' },
 } as const;
-
-/** A full-width part of the sticker. */
-export interface Block {
-  height: number;
-  /** `y` is the top edge of the block. */
-  drawShapes: (y: number) => Shape[];
-}
