@@ -75,6 +75,6 @@ test('completes the total once the price and MPG are entered', async () => {
   await enterText('Price', '45000');
   await enterText('MPG', '15');
 
-  expect(await screen.findByText('Cost to own')).toBeOnTheScreen();
+  expect(await screen.findByText('On average')).toBeOnTheScreen();
   expect(screen.queryByText(/^Leaves out (depreciation|fuel)/)).toBeNull();
 });

@@ -1,12 +1,40 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { colors, radii, type TextPreset } from '../constants/theme';
 import { cardSurface } from './Card';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+export const inputTileSurface: ViewStyle = {
+  ...cardSurface,
+  flex: 1,
+  alignSelf: 'stretch',
+  justifyContent: 'space-between',
+  paddingLeft: 14,
+  paddingRight: 12,
+  paddingVertical: 10,
+  borderRadius: radii.control,
+};
+
+interface InputTileLabelProps {
+  label: string;
+  isEmpty: boolean;
+}
+
+export function InputTileLabel({ label, isEmpty }: InputTileLabelProps): ReactElement {
+  const Icon = isEmpty ? Plus : Pencil;
+  return (
+    <Row aria-hidden gap={4} align="flex-start">
+      <Text fill preset="overline" color="foregroundMuted">
+        {label}
+      </Text>
+      <Icon size={14} color={isEmpty ? colors.accent : colors.neutral} />
+    </Row>
+  );
+}
 
 interface InputTileProps {
   label: string;
@@ -26,18 +54,12 @@ export function InputTile({
   isAssumed,
   valuePreset = 'numeric',
 }: InputTileProps): ReactElement {
-  const Icon = value === null ? Plus : Pencil;
   const spokenValue = `${value ?? 'not entered'}${isAssumed ? ', assumed' : ''}`;
   const isNumeric = valuePreset === 'numeric';
 
   return (
-    <Touchable aria-label={`${label}: ${spokenValue}`} onPress={onPress} style={styles.tile}>
-      <Row gap={4} align="flex-start">
-        <Text fill preset="overline" color="foregroundMuted">
-          {label}
-        </Text>
-        <Icon size={14} color={value === null ? colors.accent : colors.neutral} />
-      </Row>
+    <Touchable aria-label={`${label}: ${spokenValue}`} onPress={onPress} style={inputTileSurface}>
+      <InputTileLabel label={label} isEmpty={value === null} />
       <Row wrap align="baseline" gap={6} rowGap={0}>
         <Text
           numberOfLines={isNumeric ? 1 : 3}
@@ -56,16 +78,3 @@ export function InputTile({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    ...cardSurface,
-    flex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    paddingLeft: 14,
-    paddingRight: 12,
-    paddingVertical: 10,
-    borderRadius: radii.control,
-  },
-});

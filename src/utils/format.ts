@@ -45,12 +45,25 @@ export function formatOptional<Value>(
   return value === null ? null : formatValue(value);
 }
 
-const DATE_PATTERNS = { full: 'MMM d, yyyy', monthAndDay: 'MMM d', monthAndYear: 'MMM yyyy' };
+const DATE_PATTERNS = {
+  full: 'MMM d, yyyy',
+  monthAndDay: 'MMM d',
+  monthAndYear: 'MMM yyyy',
+  year: 'yyyy',
+};
+
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+/** Keeps "2025" and "2026-10" from being shown as January 1 and October 1. */
+function getDefaultDateStyle(date: string | number): DateStyle {
+  if (typeof date === 'number' || date.length > 'yyyy-MM'.length) return 'full';
+  return date.includes('-') ? 'monthAndYear' : 'year';
+}
 
 /** Formats an ISO string or epoch milliseconds. A date without a time keeps its calendar day. */
 export function formatDate(
   date: string | number,
-  style: keyof typeof DATE_PATTERNS = 'full',
+  style: DateStyle = getDefaultDateStyle(date),
 ): string {
   return format(typeof date === 'string' ? parseISO(date) : date, DATE_PATTERNS[style]);
 }
@@ -58,4 +71,9 @@ export function formatDate(
 /** Joins the known `parts` with a middle dot. */
 export function joinDetails(parts: (string | number | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** ["a", "b", "c"] → "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: string[]): string {
+  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 }

@@ -10,7 +10,7 @@ export interface SectionRequest {
   mileage: number | null;
 }
 
-/** `reason` and `source` are display text. `asOf` is the ISO 8601 date of the data. */
+/** `reason` and `source` are display text. `asOf` is the data's ISO 8601 date, month or year. */
 export type SectionResult<Data = unknown> =
   | { status: 'available'; source: string; asOf: string; data: Data }
   | { status: 'unavailable'; reason: string };

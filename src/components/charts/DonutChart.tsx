@@ -28,18 +28,11 @@ const getSlicePath = arc<PieArcDatum<DonutSlice>>()
 
 interface DonutChartProps {
   slices: DonutSlice[];
-  /** Makes the ring show progress: this part is unfilled and left out of the total. */
-  remainder?: Omit<DonutSlice, 'tone'>;
 }
 
 /** A ring around the total, with a legend that states each count. */
-export function DonutChart({ slices, remainder }: DonutChartProps): ReactElement {
-  const allSlices: DonutSlice[] = remainder
-    ? [...slices, { ...remainder, tone: 'outlineStrong' }]
-    : slices;
-  const filledSlices = allSlices.filter(slice => slice.count > 0);
-  // A progress legend keeps its empty rows, so that the layout does not shift as counts change.
-  const legendSlices = remainder ? allSlices : filledSlices;
+export function DonutChart({ slices }: DonutChartProps): ReactElement {
+  const filledSlices = slices.filter(slice => slice.count > 0);
   return (
     <Row gap={18}>
       <View aria-hidden style={styles.ring}>
@@ -62,7 +55,7 @@ export function DonutChart({ slices, remainder }: DonutChartProps): ReactElement
         </Text>
       </View>
       <Column fill gap={6}>
-        {legendSlices.map(({ label, count, tone }) => (
+        {filledSlices.map(({ label, count, tone }) => (
           <Row key={label} accessible gap={8}>
             <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
             <Text fill preset="bodyBold">

@@ -9,7 +9,7 @@ import { RecallAdvisories } from '../safety/RecallAdvisories';
 import { RecallCheckButton } from '../safety/RecallCheckButton';
 import { ScreenList } from '../ScreenScroll';
 import { SectionHeading } from '../SectionHeading';
-import { ChecklistRing } from './ChecklistRing';
+import { ChecklistSummary } from './ChecklistSummary';
 import { ChecklistRow } from './ChecklistRow';
 import { EvidenceSource } from './EvidenceSource';
 import { PrivateNotesTile } from './PrivateNotesTile';
@@ -30,7 +30,7 @@ export function ChecklistList({ vehicle }: ModuleCardProps): ReactElement {
         <Column>
           <RecallAdvisories vin={vin} />
           <Card>
-            <ChecklistRing vehicle={vehicle} />
+            <ChecklistSummary vehicle={vehicle} />
             <EvidenceSource vin={vin} />
           </Card>
         </Column>

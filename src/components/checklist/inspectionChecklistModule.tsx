@@ -6,14 +6,14 @@ import { Pill } from '../Pill';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { ChecklistRing } from './ChecklistRing';
+import { ChecklistSummary } from './ChecklistSummary';
 import { EvidenceSource } from './EvidenceSource';
 
 function InspectionChecklistCard({ vehicle }: ModuleCardProps): ReactElement {
   const { priorityEntries } = useChecklist(vehicle);
   return (
     <>
-      <ChecklistRing vehicle={vehicle} />
+      <ChecklistSummary vehicle={vehicle} />
       {priorityEntries.length > 0 && (
         <Column gap={8}>
           <Text preset="overline" color="foregroundMuted">

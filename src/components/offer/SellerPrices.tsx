@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useSections } from '../../hooks/useSections';
+import { useSectionData } from '../../hooks/useSections';
 import { formatDollars, formatOptional } from '../../utils/format';
 import { calculateSellerPlan, type SellerPlan } from '../../utils/offer/sellerPlan';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
+import { CostSources } from '../ownership/CostSources';
 import type { ModuleCardProps } from '../report/defineModule';
-import { SourceNote } from '../report/SourceNote';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { OfferBasis } from './OfferBasis';
@@ -21,8 +21,7 @@ function describeTaxCredit({ taxCredit, retail }: SellerPlan, stateName: string 
 }
 
 export function SellerPrices({ vehicle, market }: ModuleCardProps<'market'>): ReactElement {
-  const ratesState = useSections(vehicle.vin, ['costRates']);
-  const costRates = ratesState.status === 'available' ? ratesState.data.costRates : null;
+  const costRates = useSectionData(vehicle.vin, 'costRates');
   const plan = calculateSellerPlan(market, costRates);
   return (
     <>
@@ -58,7 +57,7 @@ export function SellerPrices({ vehicle, market }: ModuleCardProps<'market'>): Re
         <Text preset="small" color={costRates ? 'foregroundMuted' : 'warning'}>
           {describeTaxCredit(plan, costRates?.stateName ?? null)}
         </Text>
-        {ratesState.status === 'available' && <SourceNote credits={ratesState.credits} />}
+        <CostSources vin={vehicle.vin} rateNames={['tax']} />
       </Card>
     </>
   );

@@ -4,12 +4,13 @@ import { useSectionData } from '../../hooks/useSections';
 import { formatDollars, joinDetails } from '../../utils/format';
 import { formatPercent } from '../../utils/ownership/formatOwnership';
 import { Caption } from '../Caption';
+import { CostSources } from './CostSources';
 
 interface CostBasisNoteProps {
   vin: string;
 }
 
-/** Names the price, loan and region behind the cost of ownership. */
+/** Names the price, loan, region and sources behind the cost of ownership. */
 export function CostBasisNote({ vin }: CostBasisNoteProps): ReactElement {
   const futureValue = useFutureValue(vin);
   const stateName = useSectionData(vin, 'costRates')?.stateName;
@@ -17,11 +18,14 @@ export function CostBasisNote({ vin }: CostBasisNoteProps): ReactElement {
     ? `at ${formatPercent(futureValue.loan.input.aprPct)} APR`
     : 'with no loan';
   return (
-    <Caption>
-      {joinDetails([
-        futureValue && `${formatDollars(futureValue.price)} ${financing}`,
-        `${stateName ?? 'National'} rates`,
-      ])}
-    </Caption>
+    <>
+      <Caption>
+        {joinDetails([
+          futureValue && `${formatDollars(futureValue.price)} ${financing}`,
+          `${stateName ?? 'National'} rates`,
+        ])}
+      </Caption>
+      <CostSources vin={vin} usesMarketValue={futureValue?.usesMarketValue} />
+    </>
   );
 }

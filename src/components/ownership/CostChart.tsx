@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCompact, formatDollars } from '../../utils/format';
-import { formatList } from '../../utils/ownership/formatOwnership';
+import { formatCompact, formatDollars, formatList } from '../../utils/format';
 import { COST_PARTS, type OwnershipCost } from '../../utils/ownership/ownershipCost';
 import { ColumnChart } from '../charts/ColumnChart';
 import { Column } from '../Column';
@@ -31,7 +30,7 @@ export function CostChart({ cost, height }: CostChartProps): ReactElement {
     <>
       <Column gap={2}>
         <FigurePair
-          label={isPartial ? 'Partial cost' : 'Cost to own'}
+          label={isPartial ? 'Partial cost' : 'On average'}
           value={formatDollars(monthlyAverage)}
           suffix="/month"
           sideLabel="5 years"

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/theme';
-import { formatDollars, formatInteger } from '../../utils/format';
-import { formatList } from '../../utils/ownership/formatOwnership';
+import { formatDollars, formatInteger, formatList } from '../../utils/format';
 import { COST_PARTS, type OwnershipCost } from '../../utils/ownership/ownershipCost';
 import { mapYears } from '../../utils/ownership/projection';
 import { Column } from '../Column';

@@ -25,7 +25,7 @@ export function DrivingForm({ vin, energyPrices }: DrivingFormProps): ReactEleme
     mpg: 'EPA combined',
     electricityPrice: `${energyPrices.electricity.area} average`,
     kwhPer100Miles: 'EPA combined',
-    electricSharePct: defaults.kwhPer100Miles === null ? 'Assumed' : 'EPA estimate',
+    electricSharePct: defaults.kwhPer100Miles === null ? undefined : 'EPA estimate',
   };
   const names = listFuelFields(fuelCost);
   const rows = names.flatMap((_, index) =>
@@ -42,7 +42,7 @@ export function DrivingForm({ vin, energyPrices }: DrivingFormProps): ReactEleme
               vin={vin}
               name={name}
               defaultValue={defaults[name]}
-              isDefaultAssumed={name === 'milesPerYear'}
+              isDefaultAssumed={defaultHints[name] === undefined}
               defaultHint={defaults[name] === null ? undefined : defaultHints[name]}
               hint={name === 'fuelPrice' ? fuelUnit : undefined}
             />

@@ -9,6 +9,7 @@ import { SectionPlaceholder } from '../report/SectionPlaceholder';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { Caption } from '../Caption';
+import { CostSources } from './CostSources';
 import { describeFuelBasis, describeMissingFuelFigures } from './fuelCopy';
 import { ShareBar } from './ShareBar';
 
@@ -26,10 +27,11 @@ export function FuelCostSummary({ vehicle: { vin } }: ModuleCardProps): ReactEle
     );
   }
 
+  const isElectric = grade === 'electricity';
   return (
     <>
       <Figure
-        label={grade === 'electricity' ? 'Charging' : 'Fuel'}
+        label={isElectric ? 'Charging at home' : 'For your driving'}
         value={formatDollars(yearly.total / 12)}
         suffix="/month"
       />
@@ -52,6 +54,10 @@ export function FuelCostSummary({ vehicle: { vin } }: ModuleCardProps): ReactEle
         ]}
       />
       <Caption>{describeFuelBasis(fuelCost)}</Caption>
+      <CostSources
+        vin={vin}
+        rateNames={isPlugInHybrid ? ['fuel', 'electricity'] : [isElectric ? 'electricity' : 'fuel']}
+      />
     </>
   );
 }

@@ -14,6 +14,7 @@ import type { ModuleCardProps } from '../report/defineModule';
 import { Text } from '../Text';
 import { Caption } from '../Caption';
 import { FigurePair } from '../FigurePair';
+import { CostSources } from './CostSources';
 import { Legend, type LegendItem } from './Legend';
 import { MissingPrice } from './MissingPrice';
 import { formatMonthTick, listAnniversaryMonths, listChartMonths } from './timeAxis';
@@ -95,6 +96,11 @@ export function FutureValueSummary({ vehicle: { vin } }: ModuleCardProps): React
           Starts from its estimated value of {formatDollars(startValue)}, which is below the price.
         </Caption>
       )}
+      <CostSources
+        vin={vin}
+        rateNames={['depreciation']}
+        usesMarketValue={futureValue.usesMarketValue}
+      />
     </>
   );
 }

@@ -1,13 +1,11 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { type TextInput as NativeTextInput, Pressable, StyleSheet } from 'react-native';
-import { colors, fonts, radii, textPresets } from '../../constants/theme';
+import { colors, fonts, textPresets } from '../../constants/theme';
 import { formatOptional } from '../../utils/format';
 import { type NumberRule, parseNumberInput } from '../../utils/parseNumberInput';
-import { cardSurface } from '../Card';
+import { Caption } from '../Caption';
+import { InputTileLabel, inputTileSurface } from '../InputTile';
 import { Row } from '../Row';
-import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 
 export interface InlineNumberFieldProps {
@@ -47,9 +45,8 @@ export function InlineNumberField({
   const [isFocused, setIsFocused] = useState(false);
   const formattedValue = formatOptional(value ?? defaultValue, rule.formatValue);
   const error = draft?.error ?? null;
-  const isAssumed = isDefaultAssumed && value === null;
-  const note = error ?? (isAssumed ? 'assumed' : hint);
-  const hintColor = isAssumed ? 'warning' : 'foregroundMuted';
+  const isAssumed = isDefaultAssumed && value === null && error === null;
+  const note = error ?? hint;
 
   function changeText(text: string): void {
     // Deleting a digit of "$30,000" leaves a misplaced separator, which is not an error.
@@ -71,56 +68,56 @@ export function InlineNumberField({
       accessible={false}
       tabIndex={-1}
       onPress={() => inputRef.current?.focus()}
-      style={[styles.tile, isFocused && styles.focused, error !== null && styles.invalid]}
+      style={[
+        inputTileSurface,
+        styles.tile,
+        isFocused && styles.focused,
+        error !== null && styles.invalid,
+      ]}
     >
-      <Text aria-hidden preset="overline" color="foregroundMuted">
-        {label}
-      </Text>
-      <Row gap={4}>
+      <InputTileLabel label={label} isEmpty={formattedValue === null} />
+      <Row wrap align="baseline" gap={6} rowGap={0}>
         <TextInput
           ref={inputRef}
           aria-label={label}
-          accessibilityHint={note}
+          accessibilityHint={isAssumed ? 'assumed' : note}
           selectTextOnFocus
           inputMode={rule.allowsDecimals ? 'decimal' : 'numeric'}
           enterKeyHint="done"
           placeholder={formatOptional(defaultValue, rule.formatValue) ?? 'Add'}
+          placeholderTextColor={defaultValue === null ? colors.accent : colors.foregroundMuted}
           value={draft?.text ?? formattedValue ?? ''}
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={endEditing}
           style={styles.input}
         />
-        {formattedValue === null ? (
-          <Plus size={15} color={colors.accent} />
-        ) : (
-          <Pencil size={15} color={colors.neutral} />
+        {isAssumed && (
+          <Caption aria-hidden color="warning">
+            assumed
+          </Caption>
         )}
       </Row>
       {note !== undefined && (
-        <Text aria-live="polite" preset="small" color={error ? 'error' : hintColor}>
+        <Caption aria-live="polite" color={error ? 'error' : 'foregroundMuted'}>
           {note}
-        </Text>
+        </Caption>
       )}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    ...cardSurface,
-    flex: 1,
-    alignSelf: 'stretch',
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: radii.control,
-  },
+  tile: { justifyContent: 'flex-start' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   input: {
-    minHeight: 0,
-    paddingVertical: 2,
+    // Wide enough that "assumed" wraps below the input before the value is clipped.
+    flexBasis: 80,
+    minHeight: textPresets.numeric.lineHeight,
+    paddingVertical: 0,
     fontFamily: fonts.monoBold,
     fontSize: textPresets.numeric.fontSize,
+    letterSpacing: textPresets.numeric.letterSpacing,
   },
 });

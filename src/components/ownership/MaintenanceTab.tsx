@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useMaintenanceProjection } from '../../hooks/useMaintenanceProjection';
 import { useRefreshReport } from '../../hooks/useRefreshReport';
-import { formatCompact, formatDollars } from '../../utils/format';
-import { formatList } from '../../utils/ownership/formatOwnership';
+import { formatCompact, formatDollars, formatList } from '../../utils/format';
 import type { MaintenanceProjection } from '../../utils/ownership/maintenance';
 import { DEFAULT_MILES_PER_YEAR } from '../../utils/ownership/projection';
 import { Card } from '../Card';

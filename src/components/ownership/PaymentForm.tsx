@@ -15,8 +15,13 @@ const FIELD_ROWS: PaymentFieldName[][] = [
   ['taxPct', 'fees'],
 ];
 
-function describeReset(name: PaymentFieldName, defaultValue: number | null): string | undefined {
-  return defaultValue ? `Clear for ${OWNERSHIP_FIELDS[name].formatValue(defaultValue)}` : undefined;
+function describeReset(
+  name: PaymentFieldName,
+  { defaults, payment }: PaymentPlan,
+): string | undefined {
+  const defaultValue = defaults[name];
+  if (!defaultValue || !payment || payment.input[name] === defaultValue) return undefined;
+  return `Clear for ${OWNERSHIP_FIELDS[name].formatValue(defaultValue)}`;
 }
 
 interface PaymentFormProps {
@@ -49,7 +54,7 @@ export function PaymentForm({
               name={name}
               defaultValue={plan.defaults[name]}
               defaultHint={defaultHints[name]}
-              hint={describeReset(name, plan.defaults[name])}
+              hint={describeReset(name, plan)}
               isDefaultAssumed={name === 'aprPct' || name === 'termMonths'}
               onValidityChange={isValid => onValidityChange(name, isValid)}
             />

@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { getTintStyle, spacing } from '../../constants/theme';
 import { usePayment } from '../../hooks/usePayment';
 import { useRefreshReport } from '../../hooks/useRefreshReport';
-import { formatList } from '../../utils/ownership/formatOwnership';
+import { formatList } from '../../utils/format';
 import { PAYMENT_FIELD_NAMES, type PaymentFieldName } from '../../utils/ownership/payment';
 import { Card } from '../Card';
 import { MethodRow } from '../MethodRow';
 import { DetailSection } from '../report/DetailSection';
 import { ScreenScroll } from '../ScreenScroll';
 import { Text } from '../Text';
+import { CostSources } from './CostSources';
 import { PAYMENT_METHOD } from './methods';
 import { OWNERSHIP_FIELDS } from './ownershipFields';
 import type { OwnershipTabProps } from './OwnershipTabProps';
@@ -41,7 +42,7 @@ export function PaymentTab({ vehicle: { vin } }: OwnershipTabProps): ReactElemen
         </Card>
       )}
       <ScreenScroll onRefresh={useRefreshReport(vin)}>
-        <DetailSection vin={vin} sections={['costRates']} title="Payment">
+        <DetailSection hasOwnSource vin={vin} sections={['costRates']} title="Payment">
           {({ costRates }) =>
             plan && (
               <>
@@ -57,6 +58,7 @@ export function PaymentTab({ vehicle: { vin } }: OwnershipTabProps): ReactElemen
                   <PaymentDetails vin={vin} plan={plan} stateName={costRates.stateName} />
                 )}
                 <MethodRow paragraphs={PAYMENT_METHOD} />
+                <CostSources vin={vin} rateNames={['tax']} usesMarketValue={plan.usesMarketValue} />
               </>
             )
           }

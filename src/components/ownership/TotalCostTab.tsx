@@ -31,7 +31,7 @@ export function TotalCostTab({ vehicle, moduleKey }: OwnershipTabProps): ReactEl
       moduleKey={moduleKey}
       parts={{
         ownershipCost: (
-          <DetailSection vin={vin} sections={['costRates']} title="Total cost">
+          <DetailSection hasOwnSource vin={vin} sections={['costRates']} title="Total cost">
             {() => cost && <CostOverview vin={vin} cost={cost} />}
           </DetailSection>
         ),

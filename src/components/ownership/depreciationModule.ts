@@ -7,5 +7,6 @@ export const depreciationModule = defineModule({
   icon: TrendingDown,
   sections: ['costRates'],
   Card: FutureValueSummary,
+  hasOwnSource: true,
   detailRoute: 'Ownership',
 });

@@ -36,5 +36,6 @@ export const fuelCostModule = defineModule({
   icon: Fuel,
   sections: ['costRates'],
   Card: FuelCostCard,
+  hasOwnSource: true,
   detailRoute: 'Ownership',
 });

@@ -7,7 +7,7 @@ export const PAYMENT_METHOD: MethodParagraph[] = [
   },
   {
     heading: 'Tax',
-    text: 'We start from the state’s rate on a dealer sale. Add your county and city rates to it. Where the state limits the trade-in credit or caps the tax, you see both payments and choose which to use.',
+    text: 'We start from the state’s rate on a dealer sale. If your county or city also taxes vehicles, add its rate. Where the state limits the trade-in credit or caps the tax, you see both payments and choose which to use.',
   },
   {
     heading: 'APR and term',
@@ -67,7 +67,7 @@ export const TOTAL_COST_METHOD: MethodParagraph[] = [
   },
   {
     heading: 'Depreciation',
-    text: 'We start from the price, or from our market estimate if that is lower and you have entered the mileage. Each year takes off the typical loss for this age and type of vehicle, from iSeeCars’ study and past listings. Collector cars don’t follow it.',
+    text: 'We start from the price, or from our market estimate if that is lower and you have entered the mileage. Each year takes off the typical loss for this age and type of vehicle, from iSeeCars’ study and past listings. The rate for older EVs is our assumption, and collector cars follow none of these.',
   },
   {
     heading: 'Fuel',

@@ -18,10 +18,10 @@ function OwnershipCostCard({ vehicle: { vin } }: ModuleCardProps): ReactElement 
         <Legend
           items={COST_PARTS.filter(part => cost.parts[part]).map(part => COST_PART_STYLES[part])}
         />
-        <CostBasisNote vin={vin} />
         {cost.missingParts.includes('depreciation') && (
           <MissingPrice vin={vin} subject="depreciation and interest" />
         )}
+        <CostBasisNote vin={vin} />
       </>
     )
   );
@@ -32,5 +32,6 @@ export const ownershipCostModule = defineModule({
   icon: Wallet,
   sections: ['costRates'],
   Card: OwnershipCostCard,
+  hasOwnSource: true,
   detailRoute: 'Ownership',
 });

@@ -7,6 +7,7 @@ import { formatPercent } from '../../utils/ownership/formatOwnership';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { StatStrip } from '../StatStrip';
 import { Caption } from '../Caption';
+import { CostSources } from './CostSources';
 import { MissingPrice } from './MissingPrice';
 import { PRICE_SOURCE_LABELS } from './paymentCopy';
 import { PaymentFigures } from './PaymentFigures';
@@ -35,6 +36,7 @@ function PaymentCard({ vehicle: { vin } }: ModuleCardProps): ReactElement {
           tradeIn > 0 && `${formatDollars(tradeIn)} trade-in`,
         ])}
       </Caption>
+      <CostSources vin={vin} rateNames={['tax']} usesMarketValue={plan.usesMarketValue} />
     </>
   );
 }
@@ -44,5 +46,6 @@ export const paymentModule = defineModule({
   icon: Calculator,
   sections: ['costRates'],
   Card: PaymentCard,
+  hasOwnSource: true,
   detailRoute: 'Ownership',
 });

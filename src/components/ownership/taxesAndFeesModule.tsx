@@ -5,6 +5,7 @@ import { formatDollars } from '../../utils/format';
 import { describeTaxLimits } from '../../utils/ownership/tax';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Caption } from '../Caption';
+import { CostSources } from './CostSources';
 import { MissingPrice } from './MissingPrice';
 import { describeStartingTaxRate } from './paymentCopy';
 import { TotalPriceSummary } from './TotalPriceSummary';
@@ -29,6 +30,7 @@ function TaxesAndFeesCard({
       {payment.input.taxPct === defaults.taxPct && (
         <Caption>{describeStartingTaxRate(costRates)}</Caption>
       )}
+      <CostSources vin={vin} rateNames={['tax']} usesMarketValue={plan.usesMarketValue} />
     </>
   );
 }
@@ -38,5 +40,6 @@ export const taxesAndFeesModule = defineModule({
   icon: Receipt,
   sections: ['costRates'],
   Card: TaxesAndFeesCard,
+  hasOwnSource: true,
   detailRoute: 'Ownership',
 });

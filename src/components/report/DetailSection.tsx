@@ -11,6 +11,7 @@ interface DetailSectionProps<Name extends SectionName> {
   sections: readonly Name[];
   /** Heads the placeholder while the data is missing. */
   title: string;
+  hasOwnSource?: boolean;
   children: (data: Pick<SectionData, Name>) => ReactNode;
 }
 
@@ -19,11 +20,13 @@ export function DetailSection<Name extends SectionName>({
   vin,
   sections,
   title,
+  hasOwnSource,
   children,
 }: DetailSectionProps<Name>): ReactElement {
   return (
     <SectionContent
       state={useSections(vin, sections)}
+      hasOwnSource={hasOwnSource}
       renderPlaceholder={state => (
         <Card>
           <Text role="heading" preset="cardTitle">

@@ -55,6 +55,7 @@ function Frame({ moduleKey, vehicle }: ModuleFrameProps): ReactElement {
           </Touchable>
           <SectionContent
             state={state}
+            hasOwnSource={definition.hasOwnSource}
             renderPlaceholder={missingState => <SectionPlaceholder state={missingState} />}
           >
             {data => <definition.Card vehicle={vehicle} {...data} />}

@@ -7,6 +7,8 @@ import { SourceNote } from './SourceNote';
 interface SectionContentProps<Name extends SectionName> {
   state: SectionsState<Name>;
   renderPlaceholder: (state: MissingSections) => ReactElement;
+  /** Omits the sections' source, because `children` names a more exact one. */
+  hasOwnSource?: boolean;
   children: (data: Pick<SectionData, Name>) => ReactNode;
 }
 
@@ -24,6 +26,7 @@ function SectionBody<Data>({ data, render }: SectionBodyProps<Data>): ReactNode 
 export function SectionContent<Name extends SectionName>({
   state,
   renderPlaceholder,
+  hasOwnSource,
   children,
 }: SectionContentProps<Name>): ReactElement {
   if (state.status !== 'available') return renderPlaceholder(state);
@@ -36,7 +39,9 @@ export function SectionContent<Name extends SectionName>({
       }
     >
       <SectionBody data={state.data} render={children} />
-      <SourceNote credits={state.credits} outdatedParameters={state.outdatedParameters} />
+      {!hasOwnSource && (
+        <SourceNote credits={state.credits} outdatedParameters={state.outdatedParameters} />
+      )}
     </ErrorBoundary>
   );
 }

@@ -16,6 +16,8 @@ export interface ModuleDefinition<Name extends SectionName = SectionName> {
   sections: readonly Name[];
   /** Draws the available state. `ModuleFrame` draws the title, the source and the other states. */
   Card: ComponentType<ModuleCardProps<NoInfer<Name>>>;
+  /** True when `Card` names its own sources. */
+  hasOwnSource?: boolean;
   detailRoute: DetailRoute;
 }
 

@@ -28,3 +28,10 @@ test('formatCount uses the singular for a count of 1 only', () => {
 test('formatDate keeps the calendar day of a date without a time', () => {
   expect(formatDate('2027-01-01')).toBe('Jan 1, 2027');
 });
+
+test.each([
+  ['2025', '2025'],
+  ['2026-10', 'Oct 2026'],
+])('formatDate adds no precision to %s', (date, expectedText) => {
+  expect(formatDate(date)).toBe(expectedText);
+});

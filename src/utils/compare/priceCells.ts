@@ -1,6 +1,5 @@
-import { formatCompact, formatDollars, joinDetails } from '../format';
+import { formatCompact, formatDollars, formatList, joinDetails } from '../format';
 import { getMarketValues } from '../market/marketValues';
-import { formatList } from '../ownership/formatOwnership';
 import { DEFAULT_MILES_PER_YEAR } from '../ownership/projection';
 import type { ComparedVehicle } from './ComparedVehicle';
 import { type ComparisonCell, createExactRange } from './ranking';

@@ -1,6 +1,5 @@
-import { formatCount, formatDollars, formatMiles } from '../format';
+import { formatCount, formatDollars, formatList, formatMiles } from '../format';
 import { findOdometerWarning, rateMileage, TYPICAL_MILES_PER_YEAR } from '../market/mileageCheck';
-import { formatList } from '../ownership/formatOwnership';
 import {
   describeRemainingCoverage,
   describeWarrantyAssumptions,

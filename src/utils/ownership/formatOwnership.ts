@@ -16,8 +16,3 @@ export function formatDuration(monthCount: number): string {
     [years > 0 && `${years} yr`, months > 0 && `${months} mo`].filter(Boolean).join(' ') || '<1 mo'
   );
 }
-
-/** ["a", "b", "c"] → "a, b and c". Hermes has no `Intl.ListFormat`. */
-export function formatList(items: string[]): string {
-  return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
-}

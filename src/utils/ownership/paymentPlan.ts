@@ -13,6 +13,7 @@ export interface PaymentPlan {
   defaults: Omit<PaymentInput, 'price'> & { price: number | null };
   /** Where the price in use comes from. Null when there is none. */
   priceSource: 'entered' | 'asking' | MarketValues['scope'] | null;
+  usesMarketValue: boolean;
   /** The payment in use. Null without a price. */
   payment: Payment | null;
   stateTaxLimits: TaxLimits;
@@ -53,7 +54,9 @@ export function buildPaymentPlan(options: PaymentPlanOptions): PaymentPlan {
     taxPct: getStateTaxPct(costRates.tax, price, isNew),
   };
   const stateTaxLimits = getStateTaxLimits(costRates.tax, isNew);
-  const plan = { defaults, stateTaxLimits, priceSource: getPriceSource(options) };
+  const priceSource = getPriceSource(options);
+  const usesMarketValue = priceSource === 'local' || priceSource === 'national';
+  const plan = { defaults, stateTaxLimits, priceSource, usesMarketValue };
   if (price === null) return { ...plan, payment: null, comparison: null };
 
   const input = { ...defaults, ...fields, price };

@@ -1,7 +1,14 @@
 import type { Tone } from '../../constants/theme';
 import type { WarrantyKind } from '../../services/api/generated/schema';
-import { formatCompact, formatDate, formatMiles, formatOptional, joinDetails } from '../format';
-import { formatDuration, formatList } from './formatOwnership';
+import {
+  formatCompact,
+  formatDate,
+  formatList,
+  formatMiles,
+  formatOptional,
+  joinDetails,
+} from '../format';
+import { formatDuration } from './formatOwnership';
 import type { CoverageStatus, WarrantyState, WarrantyStatus } from './warranty';
 
 export const WARRANTY_KINDS: Record<WarrantyKind, { label: string; description: string }> = {

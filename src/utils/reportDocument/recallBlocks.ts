@@ -1,7 +1,6 @@
 import type { Recall } from '../../services/api/generated/schema';
 import type { Block } from '../documents/page';
-import { formatCount, formatDate, formatOptional, joinDetails } from '../format';
-import { formatList } from '../ownership/formatOwnership';
+import { formatCount, formatDate, formatList, formatOptional, joinDetails } from '../format';
 import { ADVISORY_COPY } from '../safety/advisoryCopy';
 import {
   formatCampaignNumber,
