@@ -9,7 +9,8 @@ import { createDocumentCollector } from '../import/createDocumentCollector.ts';
 import { createRowCounter } from '../import/createRowCounter.ts';
 import { type FlatRecord, parseFlatDate, readFlatFile } from '../import/readFlatFile.ts';
 import { MODEL_YEAR_PLACEHOLDERS } from '../modelYear.ts';
-import { COMPONENT_LABELS, formatComponentDetail, getComponentKey } from '../text/components.ts';
+import { COMPONENT_LABELS, getComponentKey } from '../text/components.ts';
+import { formatComponentDetail } from '../text/formatComponentDetail.ts';
 import { toSentenceCase } from '../text/sentenceCase.ts';
 import type { Recall } from './recallsSchema.ts';
 

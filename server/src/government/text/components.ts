@@ -1,6 +1,5 @@
 import { matchText, type TextRules } from '../../decoder/display/textRules.ts';
 import type { ComponentKey } from '../componentKeySchema.ts';
-import { toSentenceCase } from './sentenceCase.ts';
 
 export const COMPONENT_LABELS: Record<ComponentKey, string> = {
   airBags: 'Air bags',
@@ -54,16 +53,4 @@ const COMPONENT_RULES: TextRules<ComponentKey> = [
 /** `componentPath` is NHTSA's colon-separated name, such as "AIR BAGS:FRONTAL". */
 export function getComponentKey(componentPath: string): ComponentKey {
   return matchText(componentPath, COMPONENT_RULES) ?? 'other';
-}
-
-/** "AIR BAGS:FRONTAL:INFLATOR MODULE" becomes "Frontal, inflator module". */
-export function formatComponentDetail(componentPath: string): string | null {
-  return (
-    toSentenceCase(
-      componentPath
-        .split(/\s*:\s*/)
-        .slice(1)
-        .join(', '),
-    ) || null
-  );
 }
