@@ -53,6 +53,7 @@ export const STUB_HEADER: ReportHeader = {
   photoId: null,
   paintHex: null,
   typicalMileage: 96000,
+  typicalMilesPerYear: 12000,
   inputs: {
     mileage: null,
     askingPrice: null,

@@ -33,6 +33,4 @@ export const STUB_LISTINGS: Listings = {
   dealerListings: [STUB_DEALER_LISTING],
   photos: ['photo-1', 'photo-2', 'photo-3'].map(photoId => ({ photoId, ...PROVENANCE })),
   historyReports: [{ provider: 'CARFAX', url: 'https://history.example/accord', ...PROVENANCE }],
-  highestMileage: { mileage: 58_200, ...PROVENANCE },
-  mileageConflict: null,
 };

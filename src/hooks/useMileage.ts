@@ -1,3 +1,4 @@
+import type { MileageBaseline } from '../utils/market/mileageCheck';
 import { useReportHeader } from './useReportHeader';
 import { useReportInput } from './useReportInput';
 
@@ -10,6 +11,15 @@ export interface Mileage {
 /** Returns the mileage assumed for the vehicle's age, or null until the report header has loaded. */
 export function useTypicalMileage(vin: string): number | null {
   return useReportHeader(vin, header => header.typicalMileage).data ?? null;
+}
+
+/** Returns the baseline of `rateMileage`, or null until the report header has loaded. */
+export function useMileageBaseline(vin: string): MileageBaseline | null {
+  const { data } = useReportHeader(vin, ({ typicalMileage, typicalMilesPerYear }) => ({
+    typicalMileage,
+    typicalMilesPerYear,
+  }));
+  return data ?? null;
 }
 
 /** Returns the user's mileage, or else the typical mileage. */

@@ -3,7 +3,7 @@ import { listTalkingPoints } from '../utils/offer/listTalkingPoints';
 import type { TalkingPoint } from '../utils/offer/talkingPoint';
 import { useChecklistProgress } from './useChecklist';
 import { useMaintenanceProjection } from './useMaintenanceProjection';
-import { useTypicalMileage } from './useMileage';
+import { useMileageBaseline } from './useMileage';
 import { useReportInput } from './useReportInput';
 import { useSectionData } from './useSections';
 import { useWarrantyStatus } from './useWarrantyStatus';
@@ -30,7 +30,7 @@ export function useTalkingPoints(vehicle: Vehicle): TalkingPoint[] {
   return listTalkingPoints({
     askingPrice,
     enteredMileage,
-    typicalMileage: useTypicalMileage(vin),
+    mileageBaseline: useMileageBaseline(vin),
     market: useSectionData(vin, 'market'),
     listings: useSectionData(vin, 'listings'),
     maintenance: useMaintenanceProjection(vin),

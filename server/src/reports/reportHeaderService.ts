@@ -1,5 +1,8 @@
 import type { Clock } from '../clock.ts';
-import { getTypicalMileage } from '../market/valuation/getTypicalMileage.ts';
+import {
+  getTypicalMileage,
+  TYPICAL_MILES_PER_YEAR,
+} from '../market/valuation/getTypicalMileage.ts';
 import { getVehicleAppearance } from '../market/listings/getVehicleAppearance.ts';
 import type { ListingStore } from '../market/listings/listingStore.ts';
 import type { SavedReportStore } from '../saved/savedReportStore.ts';
@@ -35,6 +38,7 @@ export function createReportHeaderService({
         ...reports.requireDecodeSource(),
         ...getVehicleAppearance(listings, vehicle),
         typicalMileage: getTypicalMileage(vehicle.year, clock()),
+        typicalMilesPerYear: TYPICAL_MILES_PER_YEAR,
         inputs: reportInputs.getInputs(userId, vin),
         savedLabel: savedReports.findSavedLabel(userId, vin) ?? null,
       };

@@ -18,6 +18,7 @@ export const reportHeaderSchema = z
     photoId: z.string().nullable().describe("The first photo of this VIN's newest listing."),
     paintHex: z.string().nullable().describe('From a listing. `inputs.paint` takes precedence.'),
     typicalMileage: z.int().describe("The mileage assumed for the vehicle's age."),
+    typicalMilesPerYear: z.int().describe('The rate behind `typicalMileage`.'),
     inputs: reportInputsSchema,
     savedLabel: z.string().nullable().describe('Null when the report is not saved.'),
   })

@@ -130,19 +130,12 @@ test('applies a new default ZIP code to an unchanged file', async () => {
   expect(fixture.readListings().dealerListings).toMatchObject([{ city: 'Atlanta' }]);
 });
 
-test('reports an earlier listing that showed more miles', async () => {
+test('records a change of mileage at an unchanged price', async () => {
   const fixture = await importSnapshots([{ Mileage: 90_000 }, { Mileage: 60_000 }]);
 
-  expect(fixture.readListings().mileageConflict).toMatchObject({
-    earlier: { mileage: 90_000 },
-    later: { mileage: 60_000 },
-  });
-});
-
-test('does not report a rounded mileage as a conflict', async () => {
-  const fixture = await importSnapshots([{ Mileage: 60_400 }, { Mileage: 60_000 }]);
-
-  expect(fixture.readListings().mileageConflict).toBeNull();
+  expect(fixture.readListings().dealerListings).toMatchObject([
+    { priceHistory: [{ mileage: 90_000 }, { mileage: 60_000 }] },
+  ]);
 });
 
 test("keeps a photo's id when the photos are reordered", async () => {

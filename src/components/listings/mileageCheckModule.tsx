@@ -1,12 +1,12 @@
 import Route from 'lucide-react-native/icons/route';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTypicalMileage } from '../../hooks/useMileage';
+import { useMileageBaseline } from '../../hooks/useMileage';
 import { useOdometerWarning } from '../../hooks/useOdometerWarning';
 import { useReportInput } from '../../hooks/useReportInput';
 import { useSectionData } from '../../hooks/useSections';
 import { formatInteger, formatMiles } from '../../utils/format';
-import { rateMileage, TYPICAL_MILES_PER_YEAR } from '../../utils/market/mileageCheck';
+import { type MileageBaseline, rateMileage } from '../../utils/market/mileageCheck';
 import { Banner } from '../Banner';
 import { BarRow } from '../charts/BarRow';
 import { ChipGroup } from '../ChipGroup';
@@ -21,7 +21,7 @@ interface MileageComparisonProps {
   /** Says where `mileage` came from. */
   label: string;
   mileage: number;
-  typicalMileage: number;
+  baseline: MileageBaseline;
   /** Withholds the rating, so that a possible rollback is not praised as low mileage. */
   isDisputed: boolean;
 }
@@ -29,10 +29,11 @@ interface MileageComparisonProps {
 function MileageComparison({
   label,
   mileage,
-  typicalMileage,
+  baseline,
   isDisputed,
 }: MileageComparisonProps): ReactElement {
-  const rating = rateMileage(mileage, typicalMileage);
+  const { typicalMileage, typicalMilesPerYear } = baseline;
+  const rating = rateMileage(mileage, baseline);
   const maximum = Math.max(mileage, typicalMileage);
   return (
     <>
@@ -52,6 +53,9 @@ function MileageComparison({
         fraction={typicalMileage / maximum}
         tone="neutral"
       />
+      <Text preset="footnote" color="foregroundMuted">
+        We assume {formatMiles(typicalMilesPerYear)} a year is typical
+      </Text>
     </>
   );
 }
@@ -59,18 +63,18 @@ function MileageComparison({
 export function MileageCheckCard({ vehicle: { vin } }: ModuleCardProps): ReactElement {
   const [enteredMileage] = useReportInput(vin, 'mileage');
   const listedMileage = useSectionData(vin, 'listings')?.currentListing?.mileage ?? null;
-  const typicalMileage = useTypicalMileage(vin);
+  const baseline = useMileageBaseline(vin);
   const warning = useOdometerWarning(vin);
   const mileage = enteredMileage ?? listedMileage;
 
   return (
     <>
       {warning && <Banner icon={TriangleAlert} tone="error" {...warning} />}
-      {mileage !== null && typicalMileage !== null ? (
+      {mileage !== null && baseline !== null ? (
         <MileageComparison
           label={enteredMileage === null ? 'This car, as listed' : 'This car'}
           mileage={mileage}
-          typicalMileage={typicalMileage}
+          baseline={baseline}
           isDisputed={warning !== null}
         />
       ) : (
@@ -81,9 +85,6 @@ export function MileageCheckCard({ vehicle: { vin } }: ModuleCardProps): ReactEl
           </ChipGroup>
         </>
       )}
-      <Text preset="footnote" color="foregroundMuted">
-        We assume {formatMiles(TYPICAL_MILES_PER_YEAR)} a year is typical
-      </Text>
     </>
   );
 }

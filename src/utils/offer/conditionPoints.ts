@@ -1,5 +1,6 @@
 import { formatCount, formatDollars, formatList, formatMiles } from '../format';
-import { findOdometerWarning, rateMileage, TYPICAL_MILES_PER_YEAR } from '../market/mileageCheck';
+import { findOdometerWarning, rateMileage } from '../market/mileageCheck';
+import { DEFAULT_MILES_PER_YEAR } from '../ownership/projection';
 import {
   describeRemainingCoverage,
   describeWarrantyAssumptions,
@@ -23,16 +24,16 @@ export function findOdometerPoint({
 
 export function findMileagePoint({
   enteredMileage,
-  typicalMileage,
+  mileageBaseline,
 }: OfferEvidence): TalkingPoint | null {
-  if (enteredMileage === null || typicalMileage === null) return null;
+  if (enteredMileage === null || mileageBaseline === null) return null;
 
-  const { label, tone, milesPerYear } = rateMileage(enteredMileage, typicalMileage);
+  const { label, tone, milesPerYear } = rateMileage(enteredMileage, mileageBaseline);
   if (tone !== 'warning') return null;
   return {
     kind: 'mileage',
     title: label,
-    evidence: `About ${formatMiles(milesPerYear)} a year, against a typical ${formatMiles(TYPICAL_MILES_PER_YEAR)}.`,
+    evidence: `About ${formatMiles(milesPerYear)} a year, against a typical ${formatMiles(mileageBaseline.typicalMilesPerYear)}.`,
   };
 }
 
@@ -56,7 +57,7 @@ export function findWarrantyPoint({ warranty }: OfferEvidence): TalkingPoint | n
   if (!warranty || !coverage || coverage.isAssumed) return null;
 
   const isNearMileageLimit =
-    !warranty.isMileageAssumed && (coverage.milesLeft ?? Infinity) <= TYPICAL_MILES_PER_YEAR;
+    !warranty.isMileageAssumed && (coverage.milesLeft ?? Infinity) <= DEFAULT_MILES_PER_YEAR;
   if (coverage.monthsLeft >= HORIZON_MONTHS && !isNearMileageLimit) return null;
   return {
     kind: 'warranty',

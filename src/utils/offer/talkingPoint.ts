@@ -1,5 +1,6 @@
 import type { Listings, Market, Recall } from '../../services/api/generated/schema';
 import type { ChecklistProblem } from '../checklist/checklistProgress';
+import type { MileageBaseline } from '../market/mileageCheck';
 import type { MaintenanceProjection } from '../ownership/maintenance';
 import type { WarrantyStatus } from '../ownership/warranty';
 
@@ -26,7 +27,7 @@ export interface TalkingPoint {
 export interface OfferEvidence {
   askingPrice: number | null;
   enteredMileage: number | null;
-  typicalMileage: number | null;
+  mileageBaseline: MileageBaseline | null;
   market: Market | null;
   listings: Listings | null;
   maintenance: MaintenanceProjection | null;

@@ -48,22 +48,12 @@ const historyReportSchema = z
   })
   .meta({ id: 'HistoryReport' });
 
-const mileageReadingSchema = z
-  .object({ mileage: z.int(), ...provenanceShape })
-  .meta({ id: 'MileageReading' });
-
-const mileageConflictSchema = z
-  .object({ earlier: mileageReadingSchema, later: mileageReadingSchema })
-  .meta({ id: 'MileageConflict', description: 'An earlier listing showed more miles.' });
-
 export const listingsSchema = z
   .object({
     currentListing: z.union([dealerListingSchema, z.null()]).describe('The newest live listing.'),
     dealerListings: z.array(dealerListingSchema).describe('Live first, then newest. Never empty.'),
     photos: z.array(listingPhotoSchema),
     historyReports: z.array(historyReportSchema),
-    highestMileage: z.union([mileageReadingSchema, z.null()]),
-    mileageConflict: z.union([mileageConflictSchema, z.null()]),
   })
   .meta({ id: 'Listings' });
 
@@ -71,6 +61,4 @@ export type PricePoint = z.infer<typeof pricePointSchema>;
 export type DealerListing = z.infer<typeof dealerListingSchema>;
 export type ListingPhoto = z.infer<typeof listingPhotoSchema>;
 export type HistoryReport = z.infer<typeof historyReportSchema>;
-export type MileageReading = z.infer<typeof mileageReadingSchema>;
-export type MileageConflict = z.infer<typeof mileageConflictSchema>;
 export type Listings = z.infer<typeof listingsSchema>;

@@ -2,7 +2,6 @@ import { defineSection } from '../../reports/defineSection.ts';
 import { buildDealerListing, getProvenance } from './buildDealerListing.ts';
 import { type HistoryReport, type ListingPhoto, listingsSchema } from './listingsSchema.ts';
 import { createListingStore, type ListingStore, type StoredListing } from './listingStore.ts';
-import { summarizeMileage } from './summarizeMileage.ts';
 
 const PROVIDERS_BY_DOMAIN = new Map([
   ['carfax.com', 'CARFAX'],
@@ -62,7 +61,6 @@ export const listingsSection = defineSection({
           dealerListings,
           photos: listPhotos(store, listings),
           historyReports: listHistoryReports(listings),
-          ...summarizeMileage(dealerListings),
         },
       };
     };

@@ -1,5 +1,23 @@
-import { STUB_LISTINGS } from '../../../../dev/stubApi/listings';
+import { STUB_DEALER_LISTING, STUB_LISTINGS } from '../../../../dev/stubApi/listings';
 import { findOdometerWarning, rateMileage } from '../mileageCheck';
+
+function createBaseline(typicalMileage: number) {
+  return { typicalMileage, typicalMilesPerYear: 12_000 };
+}
+
+/** Takes each dealer's mileages, keyed by the date on which they were seen. */
+function createListings(mileagesBySource: Record<string, Record<string, number>>) {
+  const dealerListings = Object.entries(mileagesBySource).map(([source, mileages]) => ({
+    ...STUB_DEALER_LISTING,
+    source,
+    priceHistory: Object.entries(mileages).map(([seenAt, mileage]) => ({
+      seenAt,
+      mileage,
+      price: null,
+    })),
+  }));
+  return { ...STUB_LISTINGS, dealerListings };
+}
 
 describe('rateMileage', () => {
   test.each([
@@ -7,11 +25,14 @@ describe('rateMileage', () => {
     [60_000, 12_000, 'Typical mileage'],
     [80_000, 16_000, 'High mileage'],
   ])('rates %d miles in five years as %d a year: %s', (mileage, milesPerYear, label) => {
-    expect(rateMileage(mileage, 60_000)).toMatchObject({ milesPerYear, label });
+    expect(rateMileage(mileage, createBaseline(60_000))).toMatchObject({ milesPerYear, label });
   });
 
   test('does not extrapolate from an age under one year', () => {
-    expect(rateMileage(3000, 1000)).toMatchObject({ milesPerYear: 3000, label: 'Typical mileage' });
+    expect(rateMileage(3000, createBaseline(1000))).toMatchObject({
+      milesPerYear: 3000,
+      label: 'Typical mileage',
+    });
   });
 });
 
@@ -31,13 +52,28 @@ describe('findOdometerWarning', () => {
   });
 
   test('warns about two conflicting listings without an entered mileage', () => {
-    const mileageConflict = {
-      earlier: { mileage: 91_000, source: 'First Motors', seenAt: '2026-03-01' },
-      later: { mileage: 58_200, source: 'Second Motors', seenAt: '2027-01-04' },
-    };
+    const listings = createListings({
+      'Second Motors': { '2027-01-04': 58_200 },
+      'First Motors': { '2026-03-01': 91_000 },
+    });
 
-    expect(findOdometerWarning({ ...STUB_LISTINGS, mileageConflict }, null)?.message).toMatch(
+    expect(findOdometerWarning(listings, null)?.message).toMatch(
       /^First Motors .* 91,000 mi on Mar 1, 2026, but a later listing showed 58,200 mi/,
     );
+  });
+
+  test('ignores a later listing that rounds the mileage down', () => {
+    const listings = createListings({ Motors: { '2026-03-01': 58_999, '2027-01-04': 58_000 } });
+
+    expect(findOdometerWarning(listings, null)).toBeNull();
+  });
+
+  test('does not count an unchanged mileage as a later reading', () => {
+    const listings = createListings({
+      'First Motors': { '2026-03-01': 50_000, '2026-09-01': 50_000 },
+      'Second Motors': { '2026-06-01': 55_000 },
+    });
+
+    expect(findOdometerWarning(listings, null)).toBeNull();
   });
 });

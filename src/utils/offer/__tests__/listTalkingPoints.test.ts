@@ -9,7 +9,7 @@ import type { OfferEvidence } from '../talkingPoint';
 const NO_EVIDENCE: OfferEvidence = {
   askingPrice: null,
   enteredMileage: null,
-  typicalMileage: 96_000,
+  mileageBaseline: { typicalMileage: 96_000, typicalMilesPerYear: 12_000 },
   market: null,
   listings: null,
   maintenance: null,
