@@ -101,3 +101,49 @@ test('does not report zero for an older vehicle without the file of older recall
 
   expect(readData('recalls', recallsSchema, { year: 2003 })).toBeNull();
 });
+
+test.each([
+  'Honda Motor Co. (Honda) is recalling certain 2019 Honda Accord vehicles.',
+  'Honda is recalling certain 2018-2020 Pilot, Civic, and Accord vehicles.',
+  'HONDA IS RECALLING 90 MY 2017 PILOT AND MY 2019 ACCORD VEHICLES.',
+])('adds a campaign filed under another model and year with the summary %j', async summary => {
+  const { importRecalls, readData } = await createGovernmentCatalog();
+  await importRecalls([{ model: 'PILOT', year: 2017, summary }]);
+
+  expect(readData('recalls', recallsSchema)?.recalls).toHaveLength(1);
+});
+
+test.each([
+  ['other years', '2019 Pilot and 2016-2018 Accord vehicles.'],
+  ['a build date', '2020 Accord vehicles built May 1, 2019, to June 2, 2019.'],
+  ['a longer model name', '2019 Accord Tourer vehicles.'],
+  ['another powertrain', '2019 Accord and 2020 Pilot plug-in hybrid vehicles.'],
+  [
+    'an abridged list',
+    '2010-2020 Pilot and Accord vehicles. See the recall report for each model.',
+  ],
+  ['a conversion', '2019 Accord vehicles modified with hand controls.'],
+])('ignores a summary that names the model with %s', async (_case, text) => {
+  const { importRecalls, readData } = await createGovernmentCatalog('Honda', [
+    'Accord',
+    'Accord Tourer',
+  ]);
+  await importRecalls([{ model: 'PILOT', summary: `Honda is recalling certain ${text}` }]);
+
+  expect(readData('recalls', recallsSchema)).toBeNull();
+});
+
+test("does not read the payload class in another model's name as a model", async () => {
+  const { importRecalls, readData } = await createGovernmentCatalog('Ram', ['3500', 'ProMaster']);
+  const summary = 'Chrysler is recalling certain 2019 Ram ProMaster 2500 and 3500 vehicles.';
+  await importRecalls([{ make: 'RAM', model: 'PROMASTER', summary }]);
+
+  expect(readData('recalls', recallsSchema, { model: '3500' })).toBeNull();
+});
+
+test('lists a campaign once when both its rows and its summary name the vehicle', async () => {
+  const { importRecalls, readData } = await createGovernmentCatalog();
+  await importRecalls([{ summary: 'Honda is recalling certain 2019 Accord vehicles.' }]);
+
+  expect(readData('recalls', recallsSchema)?.recalls).toHaveLength(1);
+});

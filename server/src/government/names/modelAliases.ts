@@ -78,6 +78,7 @@ export const MODEL_ALIASES: Partial<Record<string, Alias[]>> = {
     [/^(ECONOLINE|CLUB WAGON|E SERIES)\b/, 'E SERIES:'],
     [/^F SERIES\b/, 'F SERIES:'],
     [/^E TRANSIT/, 'TRANSIT EV'],
+    [/^F 150 LIGHTNING( PICKUP)?$/, '$& EV'],
     [/^SUPERCREW/, 'F 150 SUPERCREW'],
     [/^CVPI/, 'CROWN VICTORIA POLICE'],
     [/^POLICE INTERCEPTOR SEDAN/, 'TAURUS POLICE'],

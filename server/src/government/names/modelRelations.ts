@@ -34,6 +34,8 @@ export const PARENT_RULES: ParentRule[] = [
   { pattern: /^SATURN:([LS])[CLSW]?\d*$/, parentKey: '$1SERIES' },
   { pattern: /^SUBARU:OUTBACK$/, parentKey: 'LEGACY', lastYear: 2004 },
   { pattern: /^SUBARU:WRX$/, parentKey: 'IMPREZA', lastYear: 2014 },
+  { pattern: /^SUZUKI:XL7$/, parentKey: 'GRANDVITARAXL7' },
+  { pattern: /^SUZUKI:GRANDVITARAXL7$/, parentKey: 'XL7' },
   { pattern: /^TOYOTA:PRIUSPRIME$/, parentKey: 'PRIUS', lastYear: 2015 },
   { pattern: /^VOLKSWAGEN:GOLFALLTRACK$/, parentKey: 'GOLFSPORTWAGEN' },
   { pattern: /^VOLKSWAGEN:GOLF(III|R)$/, parentKey: 'GOLF', lastYear: 2013 },

@@ -7,6 +7,7 @@ import { getOrCreate, listDistinct } from '../collections.ts';
 import type { GovernmentRequest } from '../defineGovernmentSection.ts';
 import { isNameOfVehicle } from '../names/createModelIndex.ts';
 import type { VehicleIdentity } from '../names/identifyVehicle.ts';
+import { createSummarySearch } from './createSummarySearch.ts';
 import type { Recall } from './recallsSchema.ts';
 
 const MAX_CACHED_CAMPAIGNS = 5000;
@@ -19,7 +20,7 @@ function createMentionPattern({ model, badges }: VehicleIdentity): RegExp {
 
 /**
  * Returns a function that lists the campaigns filed under a vehicle's names. NHTSA files some
- * campaigns only under a related model, so it adds those whose summary names the vehicle.
+ * campaigns only under another model or year, so it adds those whose summary names the vehicle.
  */
 export function createRecallFinder(catalog: Database): (request: GovernmentRequest) => Recall[] {
   const selectCampaign = catalog
@@ -32,6 +33,7 @@ export function createRecallFinder(catalog: Database): (request: GovernmentReque
     .from(recallModels)
     .where(eq(recallModels.campaignNumber, sql.placeholder('campaignNumber')))
     .prepare();
+  const searchSummaries = createSummarySearch(catalog);
   const getCache = cacheUntilImport(
     catalog,
     () => new LRUCache<string, Recall[]>({ max: MAX_CACHED_CAMPAIGNS }),
@@ -68,8 +70,10 @@ export function createRecallFinder(catalog: Database): (request: GovernmentReque
     );
   }
 
-  return request => [
-    ...readRecalls(request.resolver.indexes.recalls.findRows(request.identity)),
-    ...findMentioningRecalls(request),
-  ];
+  return request =>
+    readRecalls([
+      ...request.resolver.indexes.recalls.findRows(request.identity),
+      ...findMentioningRecalls(request),
+      ...searchSummaries(request),
+    ]);
 }
