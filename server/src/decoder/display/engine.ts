@@ -16,6 +16,9 @@ const LAYOUT_PREFIX_RULES: TextRules<string> = [
   [/^Horizontal/i, 'flat-'],
 ];
 
+/** In vPIC any other layout, such as a V4 or an I8, is nearly always an error. */
+const COMMON_LAYOUT = /^(I[3-6]|V(6|8|10|12|16)|W(8|12|16)|flat-(4|6|12))$/;
+
 function formatLayout(configuration: string | null, cylinderCount: number | null): string | null {
   if (configuration === 'Rotary') {
     return 'rotary';
@@ -24,13 +27,17 @@ function formatLayout(configuration: string | null, cylinderCount: number | null
     return null;
   }
   const prefix = matchText(configuration, LAYOUT_PREFIX_RULES);
-  return prefix && cylinderCount > 2 ? `${prefix}${cylinderCount}` : `${cylinderCount}-cylinder`;
+  const layout = `${prefix ?? ''}${cylinderCount}`;
+  return COMMON_LAYOUT.test(layout) ? layout : `${cylinderCount}-cylinder`;
 }
 
-function formatCombustionEngine(figures: EngineFigures, values: ElementValues): string | null {
+export function formatCombustionEngine(
+  figures: EngineFigures,
+  configuration: string | null,
+): string | null {
   const { displacementLiters, cylinderCount, isTurbocharged } = figures;
   const size = displacementLiters && `${displacementLiters.toFixed(1)}L`;
-  const layout = formatLayout(getText(values, 'engineConfiguration'), cylinderCount);
+  const layout = formatLayout(configuration, cylinderCount);
   return size || layout
     ? [size, isTurbocharged && 'turbo', layout].filter(Boolean).join(' ')
     : null;
@@ -54,6 +61,6 @@ export function describeEngine(
   const engine =
     powertrain === 'electric' || powertrain === 'fuelCell'
       ? capitalizeWord(getText(values, 'evDriveUnit') ?? 'Electric')
-      : formatCombustionEngine(figures, values);
+      : formatCombustionEngine(figures, getText(values, 'engineConfiguration'));
   return { engine, ...figures };
 }

@@ -10,16 +10,17 @@ const MAX_LIST_ITEM_COUNT = 3;
 const BODY_STYLE = /(?<!Gran |Power )\b(?:Sedan|Coupe|Convertible|Hatchback|Wagon|SUV|SAV)\b/gi;
 /** A slash separates alternatives, except within a badge such as R/T. */
 const LIST_SEPARATOR = /[,;]| or |(?<!\b[A-Z])\/|\/(?![A-Z]\b)/;
-const UNINFORMATIVE_NAME = /^(?:High|Mid|Low|Top|N\/A|Other|Unknown|Fleet|Canada|Mexico|US)$/i;
-/^(?:\d?|High|Mid|Low|Top|N\/A|Other|Unknown|Fleet|Canada|Mexico|US)$/i;
+const UNINFORMATIVE_NAME =
+  /^(?:High|Medium|Mid|Mid Size|Low|Top|N|Normal|N\/A|Others?|Unknown|Incomplete|(?:All )?New|Fleet(?: Vehicle)?|Canada|Mexico|US)$/i;
 
-/** Removes the body style and the model's own words, and the punctuation that they leave behind. */
+/** Removes the body style, the model's words, a doubled word, and the punctuation left behind. */
 function removeRepeatedWords(name: string, modelWords: Set<string>): string {
   return name
     .replace(BODY_STYLE, '')
     .split(' ')
     .filter(word => word !== '-' && !modelWords.has(word.toLowerCase()))
     .join(' ')
+    .replace(/\b(\w+) +\1\b/, '$1')
     .replace(/^[\s.:&-]+|(?:[\s.:&-]|\band\b)+$/g, '');
 }
 

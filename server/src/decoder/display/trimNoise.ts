@@ -18,27 +18,35 @@ const NOISE_PATTERNS = [
 
 const TOYOTA_CHASSIS_CODE =
   /\b(?:[A-Z]{2,4}\d{2,3}L)+\b|\b[A-Z]{3,4}\d{2,3}(?=\/[A-Z]{3,4}\d)|\b\d\dL\b/g;
-const KOREAN_GRADE_CODE = /\b(?:JSL|TAX)\b/g;
+const KOREAN_GRADE_CODE = /\b(?:JSL|TAX|HGS|F\/L|A\/?T|Full Option)\b/g;
+const GENERAL_MOTORS_BODY_CODE = /\b(?:APV|All Purpose Vehicle|SRV(?: Vehicle)?|XL ?\/ ?XUV)\b/g;
 const SPRINTER_BODY_CODE = /\b(?:[CP][23]500|[23]500[CW]|907)\b/g;
 
 /** Chassis codes, sales codes and the names of a trim outside the US, by make. */
 const MAKE_NOISE_PATTERNS: Record<string, RegExp[]> = {
-  'ASTON MARTIN': [/\bAM\d+\b/g],
-  BMW: [/\bSA\b/g],
+  ACURA: [/^2[04]\b/g],
+  'ASTON MARTIN': [/\b(?:AMV?|VH)\d+\b/g],
+  BMW: [/\b(?:SA|NA|HP|E30)\b/g],
+  BUICK: [GENERAL_MOTORS_BODY_CODE],
+  CHEVROLET: [GENERAL_MOTORS_BODY_CODE],
   DODGE: [SPRINTER_BODY_CODE, /\bD[A-Z\d]\d\b/g],
+  FERRARI: [/\bF\d+ [A-Z]{3}$/g],
   FREIGHTLINER: [SPRINTER_BODY_CODE],
-  HYUNDAI: [KOREAN_GRADE_CODE],
+  HYUNDAI: [KOREAN_GRADE_CODE, /\b(?:BH|CMA|EN|EP|GI|GK|HD|JM|MC|NFA|SM|TG|XD)\b/g],
   JEEP: [/"?\b(?:TJ|Longitude|North(?! Edition)|Open Body)\b"?/g],
-  KIA: [KOREAN_GRADE_CODE],
+  KIA: [KOREAN_GRADE_CODE, /\b(?:GLS?|BL|GH|JB|KH|KM|LD|MG|MS|QL|UN|VQ)\b/g],
   LEXUS: [TOYOTA_CHASSIS_CODE],
+  LOTUS: [/^1\d\d$/g],
+  MASERATI: [/\bM\d{3}\b/g],
   MAZDA: [/\/ ?G[STX]\b/g],
   'MERCEDES-BENZ': [SPRINTER_BODY_CODE, / (?:129|140|202|210)$/g],
-  PORSCHE: [/\bType (?:9\w\w|[A-Z]\d\w?)\b/g],
-  'ROLLS-ROYCE': [/\bRR\d+\b/g],
+  PORSCHE: [/\bType (?:9\w\w|[A-Z]\d\w?)\b|\b95B\b/g],
+  RAM: [/^VF$/g],
+  'ROLLS-ROYCE': [/\bRR\d*\b/g],
   'SPRINTER (DODGE OR FREIGHTLINER)': [SPRINTER_BODY_CODE],
   SUBARU: [/\bOBK\b/g],
-  TOYOTA: [TOYOTA_CHASSIS_CODE],
-  VOLVO: [/\bSV\w\d\b/g],
+  TOYOTA: [TOYOTA_CHASSIS_CODE, /\b(?:GSL25|7[05]|US Source)\b/g],
+  VOLVO: [/\bSV\w\d\b|\bS?ULEV[\d+]?/g],
 };
 
 /** These makes file a platform code such as WK or DT under series. */

@@ -1,12 +1,38 @@
+import { formatCombustionEngine } from '../../decoder/display/engine.ts';
 import type { Vehicle } from '../../decoder/vehicleSchema.ts';
 import { findCommonValue } from '../collections.ts';
+import { correctDisplayNames } from '../names/correctModel.ts';
 import type { EpaMatch } from './selectEpaRows.ts';
 
+const TYPICAL_LITERS_PER_CYLINDER = 0.55;
+
+/** vPIC files both front- and rear-wheel drive as 4x2, and most all-wheel drive as 4WD. */
 function completeDrivetrain(
   decoded: Vehicle['drivetrain'],
-  epa: Vehicle['drivetrain'],
+  epaRows: EpaMatch[],
 ): Vehicle['drivetrain'] {
-  return decoded === '2WD' && (epa === 'FWD' || epa === 'RWD') ? epa : (decoded ?? epa);
+  const epa = findCommonValue(epaRows.map(row => row.vehicle.drivetrain));
+  if (decoded === '2WD' && (epa === 'FWD' || epa === 'RWD')) return epa;
+  // EPA's drive column also says all-wheel for some trucks, so the model name must confirm it.
+  if (decoded === '4WD' && epa && epaRows.every(row => /\bAWD\b/.test(row.model))) return 'AWD';
+  return decoded ?? epa;
+}
+
+/** Both sources have typos, such as a 1.0L I6, so the count that better fits the displacement wins. */
+function completeEngine(
+  vehicle: Vehicle,
+  epaRows: EpaMatch[],
+): Pick<Vehicle, 'engine' | 'cylinderCount'> | null {
+  const { displacementLiters, engine, cylinderCount: decodedCount } = vehicle;
+  const cylinderCount = findCommonValue(epaRows.map(row => row.vehicle.cylinderCount));
+  if (!displacementLiters || !cylinderCount || engine?.includes('rotary')) return null;
+
+  const calculateDeviation = (count: number): number =>
+    Math.abs(displacementLiters / count - TYPICAL_LITERS_PER_CYLINDER);
+  if (decodedCount && calculateDeviation(decodedCount) <= calculateDeviation(cylinderCount)) {
+    return null;
+  }
+  return { cylinderCount, engine: formatCombustionEngine({ ...vehicle, cylinderCount }, null) };
 }
 
 /** "10-speed automatic" completes "Automatic" and "10-speed", and never replaces "Manual". */
@@ -14,14 +40,13 @@ function completeTransmission(decoded: string | null, epa: string | null): strin
   return epa?.toLowerCase().includes(decoded?.toLowerCase() ?? '') ? epa : decoded;
 }
 
-/** Fills the drivetrain and transmission that vPIC leaves open, where all of `epaRows` agree. */
+/** Corrects the displayed names, and completes the powertrain where all of `epaRows` agree. */
 export function completeVehicle(vehicle: Vehicle, epaRows: EpaMatch[]): Vehicle {
   return {
     ...vehicle,
-    drivetrain: completeDrivetrain(
-      vehicle.drivetrain,
-      findCommonValue(epaRows.map(row => row.vehicle.drivetrain)),
-    ),
+    ...correctDisplayNames(vehicle),
+    ...completeEngine(vehicle, epaRows),
+    drivetrain: completeDrivetrain(vehicle.drivetrain, epaRows),
     transmission: completeTransmission(
       vehicle.transmission,
       findCommonValue(epaRows.map(row => row.vehicle.transmission)),

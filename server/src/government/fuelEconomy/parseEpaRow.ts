@@ -116,11 +116,13 @@ export function parseEpaRow(row: EpaRow): EpaVehicle {
     fuelGrade === 'diesel' ? 'diesel' : (matchText(row.atvType, POWERTRAIN_RULES) ?? 'gasoline');
   const isPlugInHybrid = powertrain === 'plugInHybrid';
   const hasEngine = fuelGrade !== 'electricity' && fuelGrade !== 'hydrogen';
+  const transmission = formatTransmission(row.trany);
   const co2GramsPerMile = hasEngine ? parsePositive(row.co2TailpipeGpm) : 0;
   return {
     displacementLiters: parsePositive(row.displ),
     cylinderCount: parsePositive(row.cylinders),
-    transmission: formatTransmission(row.trany),
+    // EPA codes the fixed gear of some electric motors as variable.
+    transmission: hasEngine || transmission !== 'CVT' ? transmission : null,
     drivetrain: matchText(`${row.drive}|${row.model}`, DRIVETRAIN_RULES),
     powertrain,
     isMildHybrid: /Mild Hybrid|MHEV|eAssist/i.test(`${row.eng_dscr} ${row.model}`),
