@@ -12,10 +12,10 @@ const PDF_OPTIONS = {
   // US Letter, in points.
   width: 612,
   height: 792,
-  // iOS defaults to a 10-point margin, a cream page and no CSS backgrounds.
+  // iOS defaults to a 10-point margin and a cream page. Do not add `shouldPrintBackgrounds`: the
+  // library applies it off the main thread, and the page's `print-color-adjust` has its effect.
   padding: 0,
   bgColor: printColors.paper,
-  shouldPrintBackgrounds: true,
   // Resolves the font URLs. iOS ignores it and uses the app bundle, whose root holds the fonts.
   baseURL: 'file:///android_asset/fonts/',
 };
