@@ -31,13 +31,12 @@ interface UntypedOptions {
 function convertToApiError({ response, code }: AxiosError<Problem | undefined>): ApiError {
   // A proxy's error page has a status but no problem details.
   if (response) return new ApiError(response.data?.code ?? 'internalError', response.status);
-  return new ApiError(code === AxiosError.ECONNABORTED ? 'timeout' : 'unreachable');
+  return new ApiError(code === AxiosError.ERR_CANCELED ? 'timeout' : 'unreachable');
 }
 
 export function createApiClient(apiUrl: string, credentials?: Credentials): ApiClient {
   const http = axios.create({
     baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     headers: credentials && { Authorization: `Bearer ${credentials.sessionToken}` },
   });
   http.interceptors.response.use(undefined, (error: AxiosError<Problem | undefined>) => {
@@ -55,7 +54,13 @@ export function createApiClient(apiUrl: string, credentials?: Credentials): ApiC
       const url = pathTemplate.replace(/{(\w+)}/g, (_, name) =>
         encodeURIComponent(`${path[name]}`),
       );
-      const response = await http.request({ method, url, params: query, data: body });
+      // axios's `timeout` is left to the platform. iOS restarts it whenever data arrives, and
+      // Android reports its expiry as a network error.
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+      const response = await http
+        .request({ method, url, params: query, data: body, signal: controller.signal })
+        .finally(() => clearTimeout(timer));
       return response.data;
     };
   }
