@@ -30,7 +30,8 @@ export function useMagicLinkVerification(): MagicLinkVerification {
     const token = SIGN_IN_LINK.exec(url)?.[1];
     if (token === undefined) return;
     if (account) showToast({ message: "You're already signed in." });
-    else verification.mutate({ token });
+    // A link that launches the app can be delivered twice, and its token works once.
+    else if (!verification.isPending) verification.mutate({ token });
   });
   useEffect(() => links.subscribe(url => handleLink(url)), [links]);
 

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAccount } from '../context/SessionContext';
+import { replaceQueryData } from '../services/account/queryDefinition';
 import { queryKeys } from '../services/account/queryKeys';
 import type { Profile } from '../services/api/generated/schema';
 
@@ -20,6 +21,6 @@ export function useUpdateZip(): UseMutationResult<Profile, Error, string> {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: zip => api.patch('/profile', { body: { zip } }),
-    onSuccess: profile => queryClient.setQueryData(queryKeys.profile, profile),
+    onSuccess: profile => replaceQueryData(queryClient, queryKeys.profile, profile),
   });
 }

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useAccount } from '../context/SessionContext';
 import { getDeletionKey } from '../services/account/edits';
+import { downloadQueryData } from '../services/account/queryDefinition';
 import { queryKeys } from '../services/account/queryKeys';
 import { hasErrorStatus } from '../services/api/ApiError';
 
@@ -19,9 +20,12 @@ export function useSearchRequest(
   return useMutation({
     ...options,
     async mutationFn(vin) {
+      // A recent report opens before this reply, so the user may have edited its inputs by then.
+      await downloadQueryData(queryClient, {
+        queryKey: queryKeys.getHeaderKey(vin),
+        queryFn: () => api.post('/search', { body: { vin } }),
+      });
       deletionsOutbox.cancelEdit(getDeletionKey({ listName: 'recentSearches', vin }));
-      const header = await api.post('/search', { body: { vin } });
-      queryClient.setQueryData(queryKeys.getHeaderKey(vin), header);
       void queryClient.invalidateQueries({ queryKey: queryKeys.recentSearches });
     },
     onSettled() {

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Session } from '../api/generated/schema';
 import type { StoredSession } from '../secureStorage/SecureStorage';
 import type { Services } from '../Services';
-import { type Account, openAccount } from './openAccount';
+import { eraseAccountEntries } from './accountStorage';
+import { type Account, isOutboxKey, openAccount } from './openAccount';
 import { queryKeys } from './queryKeys';
 
 export interface SessionState {
@@ -11,6 +12,7 @@ export interface SessionState {
   isRestoring: boolean;
   account: Account | null;
   restoreSession: () => Promise<void>;
+  /** Does nothing if a session is open or opening, as when a link arrives while a code is sent. */
   startSession: (session: Session) => Promise<void>;
   /** Removes the token and the account's data from the device. It makes no request. */
   endSession: () => Promise<void>;
@@ -21,6 +23,22 @@ export function createSessionStore(
   showError: (message: string) => void,
 ): StoreApi<SessionState> {
   return createStore<SessionState>((setState, getState) => {
+    let isStarting = false;
+
+    async function closeAccount({ retainsOutboxes }: { retainsOutboxes: boolean }): Promise<void> {
+      const { account } = getState();
+      setState({ account: null });
+      account?.close();
+      account?.storage.disableWrites();
+      // The next launch repeats a step that fails.
+      await Promise.allSettled([
+        secureStorage.deleteSession(),
+        eraseAccountEntries(({ key }) => retainsOutboxes && isOutboxKey(key)),
+        documents.deleteFiles(),
+        Image.clearDiskCache(),
+      ]);
+    }
+
     async function openSessionAccount(storedSession: StoredSession): Promise<Account> {
       const account = await openAccount(storedSession, {
         apiUrl,
@@ -30,7 +48,8 @@ export function createSessionStore(
           // A late reply to an earlier session must not end the current one.
           if (getState().account !== account) return;
           showError('You were signed out. Please sign in again.');
-          void getState().endSession();
+          // The user had no chance to send these edits. Signing in again sends them.
+          void closeAccount({ retainsOutboxes: account.hasUnsentEdits() });
         },
       });
       return account;
@@ -43,7 +62,9 @@ export function createSessionStore(
       async restoreSession() {
         try {
           const storedSession = await secureStorage.readSession();
-          setState({ account: storedSession && (await openSessionAccount(storedSession)) });
+          if (storedSession) setState({ account: await openSessionAccount(storedSession) });
+          // Completes a sign-out that was interrupted.
+          else await closeAccount({ retainsOutboxes: true });
         } catch {
           showError("We couldn't restore your session. Please sign in again.");
         }
@@ -51,24 +72,24 @@ export function createSessionStore(
       },
 
       async startSession({ sessionToken, profile }) {
-        const storedSession = { sessionToken, userId: profile.id };
-        await secureStorage.writeSession(storedSession);
-        const account = await openSessionAccount(storedSession);
-        account.queryClient.setQueryData(queryKeys.profile, profile);
-        setState({ account });
+        if (isStarting || getState().account) return;
+        isStarting = true;
+        try {
+          await eraseAccountEntries(({ userId }) => userId === profile.id);
+          const storedSession = { sessionToken, userId: profile.id };
+          // The link or code is spent, so a session that cannot be stored still lasts until exit.
+          await secureStorage
+            .writeSession(storedSession)
+            .catch(() => showError("We couldn't save your sign-in, so we'll ask again next time."));
+          const account = await openSessionAccount(storedSession);
+          account.queryClient.setQueryData(queryKeys.profile, profile);
+          setState({ account });
+        } finally {
+          isStarting = false;
+        }
       },
 
-      async endSession() {
-        const { account } = getState();
-        setState({ account: null });
-        account?.close();
-        await Promise.all([
-          secureStorage.deleteSession(),
-          account?.storage.eraseAll(),
-          documents.deleteFiles(),
-          Image.clearDiskCache(),
-        ]);
-      },
+      endSession: () => closeAccount({ retainsOutboxes: false }),
     };
   });
 }

@@ -6,7 +6,7 @@ import type { SectionName } from '../api/sectionTypes';
 import type { AccountStorage } from './accountStorage';
 import { getHeaderQuery } from './headerQuery';
 import { TRACKED_SECTIONS } from './openUpdateTracker';
-import type { QueryDefinition } from './queryDefinition';
+import { downloadQueryData, type QueryDefinition } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 import { readStoredData } from './queryStorage';
 import { type CachedSection, getSectionQuery, isOutdated } from './sectionQuery';
@@ -52,20 +52,13 @@ async function listStaleSections(
   return staleNames;
 }
 
-/**
- * Fetches `query` into the cache; `fetchQuery` would return the stored data instead.
- * Returns undefined after an error in `ISOLATED_ERROR_CODES`.
- */
-async function downloadQuery<Data>(
+/** Returns undefined after an error in `ISOLATED_ERROR_CODES`. */
+async function downloadReportPart<Data>(
   queryClient: QueryClient,
-  { queryKey, queryFn }: QueryDefinition<Data>,
+  query: QueryDefinition<Data>,
 ): Promise<Data | undefined> {
-  const startTime = Date.now();
   try {
-    const data = await queryFn();
-    const state = queryClient.getQueryState<Data>(queryKey);
-    const isSuperseded = state !== undefined && state.dataUpdatedAt > startTime;
-    return isSuperseded ? state.data : queryClient.setQueryData<Data>(queryKey, data);
+    return await downloadQueryData(queryClient, query);
   } catch (error) {
     if (ISOLATED_ERROR_CODES.includes(getErrorCode(error))) return undefined;
     throw error;
@@ -80,12 +73,12 @@ export async function downloadReport(
 ): Promise<void> {
   const staleNames = await listStaleSections(storage, vin, options);
   if (staleNames.length === 0) return;
-  const header = await downloadQuery(queryClient, getHeaderQuery(api, vin));
+  const header = await downloadReportPart(queryClient, getHeaderQuery(api, vin));
   if (!header) return;
 
   const parameters = { zip: options.zip, mileage: header.inputs.mileage ?? undefined };
   for (const name of staleNames) {
-    await downloadQuery(queryClient, getSectionQuery(api, vin, name, parameters));
+    await downloadReportPart(queryClient, getSectionQuery(api, vin, name, parameters));
   }
 }
 
@@ -100,6 +93,6 @@ export async function refreshTrackedSections(
     const cached =
       queryClient.getQueryData<CachedSection>(query.queryKey) ??
       (await readStoredData<CachedSection>(storage, query.queryKey));
-    if (cached && cached.fetchedAt <= checkTime) await downloadQuery(queryClient, query);
+    if (cached && cached.fetchedAt <= checkTime) await downloadReportPart(queryClient, query);
   }
 }

@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/createApiClient';
 import type { ModuleLayout, ReportInputsPatch } from '../api/generated/schema';
 import { getHeaderQuery } from './headerQuery';
 import { getRecentSearchesQuery, getSavedReportsQuery } from './listQueries';
-import { updateQueryData } from './queryDefinition';
+import { replaceQueryData, updateQueryData } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 
 const REPORT_LISTS = {
@@ -43,8 +43,7 @@ export async function sendLayout(
   layout: ModuleLayout,
 ): Promise<void> {
   const storedLayout = await api.put('/layout', { body: layout });
-  await queryClient.cancelQueries({ queryKey: queryKeys.layout });
-  queryClient.setQueryData(queryKeys.layout, storedLayout);
+  await replaceQueryData(queryClient, queryKeys.layout, storedLayout);
 }
 
 export async function sendDeletion(

@@ -35,6 +35,10 @@ interface AccountOptions {
   onWriteFailed: () => void;
 }
 
+export function isOutboxKey(storageKey: string): boolean {
+  return storageKey.endsWith('Outbox');
+}
+
 export async function openAccount(
   { userId, sessionToken }: StoredSession,
   { apiUrl, onUnauthenticated, onEditRejected, onWriteFailed }: AccountOptions,
@@ -46,7 +50,7 @@ export async function openAccount(
   const reportSync = createReportSync({ api, queryClient, storage }, updateTracker);
 
   function openAccountOutbox<Edit>(
-    storageKey: string,
+    storageKey: `${string}Outbox`,
     sendEdit: (apiClient: ApiClient, client: QueryClient, edit: Edit) => Promise<void>,
   ): Promise<Outbox<Edit>> {
     return openOutbox<Edit>({

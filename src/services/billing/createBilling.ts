@@ -1,7 +1,8 @@
 import type { Account } from '../account/openAccount';
+import { downloadQueryData, replaceQueryData } from '../account/queryDefinition';
 import { queryKeys } from '../account/queryKeys';
 import { getErrorCode } from '../api/ApiError';
-import type { Entitlement, PaidTier, Profile } from '../api/generated/schema';
+import type { Entitlement, PaidTier } from '../api/generated/schema';
 import type { Billing, StoreBilling } from './Billing';
 import type { StorePurchase } from './specs/NativeStoreBilling';
 
@@ -22,15 +23,10 @@ export function createBilling(
   store: StoreBilling,
   { userId, api, queryClient }: Pick<Account, 'userId' | 'api' | 'queryClient'>,
 ): Billing {
-  async function cacheProfile(profile: Profile): Promise<void> {
-    // A profile request that started before the purchase would bring the free tier back.
-    await queryClient.cancelQueries({ queryKey: queryKeys.profile });
-    queryClient.setQueryData(queryKeys.profile, profile);
-  }
-
   async function verifyPurchase({ transactionId, ...body }: StorePurchase): Promise<void> {
     try {
-      await cacheProfile(await api.post('/entitlements/verify', { body }));
+      const profile = await api.post('/entitlements/verify', { body });
+      await replaceQueryData(queryClient, queryKeys.profile, profile);
     } catch (error) {
       if (isFinalRefusal(error)) await store.finishPurchase(transactionId);
       throw error;
@@ -43,8 +39,10 @@ export function createBilling(
     await Promise.all(
       purchases.map(purchase => verifyPurchase(purchase).catch(error => errors.push(error))),
     );
-    const profile = await api.get('/profile');
-    await cacheProfile(profile);
+    const profile = await downloadQueryData(queryClient, {
+      queryKey: queryKeys.profile,
+      queryFn: () => api.get('/profile'),
+    });
 
     const blockingError = errors.find(error => getErrorCode(error) !== 'subscriptionInactive');
     if (!profile.entitlement && blockingError) throw blockingError;

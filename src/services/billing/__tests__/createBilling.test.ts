@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { STUB_PROFILE } from '../../../../dev/stubApi/fixtures';
 import { failWith } from '../../../../dev/stubApi/routes';
 import { startStubApi, type StubApi } from '../../../../dev/stubApi/startStubApi';
+import { queryKeys } from '../../account/queryKeys';
 import { createApiClient } from '../../api/createApiClient';
 import type { Profile } from '../../api/generated/schema';
 import type { StoreBilling } from '../Billing';
@@ -44,7 +45,7 @@ function setUpBilling(overrides: Partial<StoreBilling> = {}) {
     api: createApiClient(stubApi.url),
     queryClient: new QueryClient(),
   };
-  return { store, billing: createBilling(store, account) };
+  return { store, queryClient: account.queryClient, billing: createBilling(store, account) };
 }
 
 test("attaches the user's id to the purchase", async () => {
@@ -105,6 +106,22 @@ test('finishes an expired purchase and reports nothing to restore', async () => 
 
   expect(await billing.restore()).toBe('nothingToRestore');
   expect(store.finishPurchase).toHaveBeenCalledWith(PURCHASE.transactionId);
+});
+
+test('a profile reply does not overwrite a tier that was cached after the request', async () => {
+  const { queryClient, billing } = setUpBilling();
+  stubApi.setRoutes({
+    'get /profile': () => {
+      queryClient.setQueryData(queryKeys.profile, SUBSCRIBER_PROFILE, {
+        updatedAt: Date.now() + 1,
+      });
+      return STUB_PROFILE;
+    },
+  });
+
+  await billing.currentEntitlement();
+
+  expect(queryClient.getQueryData(queryKeys.profile)).toEqual(SUBSCRIBER_PROFILE);
 });
 
 test('reconcilePurchases sends no request when the device has no purchase', async () => {
