@@ -30,7 +30,7 @@ export function useMagicLinkVerification(): MagicLinkVerification {
     const token = SIGN_IN_LINK.exec(url)?.[1];
     if (token === undefined) return;
     if (account) showToast({ message: "You're already signed in." });
-    // A link that launches the app can be delivered twice, and its token works once.
+    // A token works once, so a second tap on the link would report it as expired.
     else if (!verification.isPending) verification.mutate({ token });
   });
   useEffect(() => links.subscribe(url => handleLink(url)), [links]);
