@@ -1,7 +1,7 @@
 import type { Clock } from '../clock.ts';
 import {
   getTypicalMileage,
-  TYPICAL_MILES_PER_YEAR,
+  getTypicalMilesPerYear,
 } from '../market/valuation/getTypicalMileage.ts';
 import { getVehicleAppearance } from '../market/listings/getVehicleAppearance.ts';
 import type { ListingStore } from '../market/listings/listingStore.ts';
@@ -38,7 +38,7 @@ export function createReportHeaderService({
         ...reports.requireDecodeSource(),
         ...getVehicleAppearance(listings, vehicle),
         typicalMileage: getTypicalMileage(vehicle.year, clock()),
-        typicalMilesPerYear: TYPICAL_MILES_PER_YEAR,
+        typicalMilesPerYear: getTypicalMilesPerYear(vehicle.year, clock()),
         inputs: reportInputs.getInputs(userId, vin),
         savedLabel: savedReports.findSavedLabel(userId, vin) ?? null,
       };

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { getTypicalMileage } from '../../src/market/valuation/getTypicalMileage.ts';
+import {
+  getTypicalMileage,
+  getTypicalMilesPerYear,
+} from '../../src/market/valuation/getTypicalMileage.ts';
 
 const JULY_2026 = new Date(2026, 6, 15);
 
@@ -9,4 +12,16 @@ test('adds 12,000 miles a year from January of the model year', () => {
 
 test('is positive for a model year that has not begun', () => {
   expect(getTypicalMileage(2027, JULY_2026)).toBe(1000);
+});
+
+test('adds 6,000 miles a year after the tenth year', () => {
+  expect(getTypicalMileage(2014, JULY_2026)).toBe(135_000);
+});
+
+test('stops at 180,000 miles', () => {
+  expect(getTypicalMileage(1985, JULY_2026)).toBe(180_000);
+});
+
+test("averages the miles a year over the vehicle's age", () => {
+  expect(getTypicalMilesPerYear(2014, JULY_2026)).toBe(10_800);
 });
