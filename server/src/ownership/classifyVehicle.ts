@@ -4,31 +4,37 @@ import { WARRANTY_TERMS_BY_MAKE } from './tables/warrantyTerms.ts';
 /** `other` is a motorcycle, trailer, bus or heavy truck, to which no passenger-vehicle table applies. */
 export type VehicleClass = 'car' | 'luxuryCar' | 'suv' | 'luxurySuv' | 'pickup' | 'van' | 'other';
 
+/** Their premiums and service costs are far above what any published average covers. */
+const EXOTIC_MAKES = new Set([
+  'ASTON MARTIN',
+  'BENTLEY',
+  'BUGATTI',
+  'FERRARI',
+  'LAMBORGHINI',
+  'MCLAREN',
+  'ROLLS-ROYCE',
+]);
+
 const LUXURY_MAKES = new Set([
+  ...EXOTIC_MAKES,
   'ACURA',
   'ALFA ROMEO',
-  'ASTON MARTIN',
   'AUDI',
-  'BENTLEY',
   'BMW',
   'CADILLAC',
-  'FERRARI',
   'GENESIS',
   'INFINITI',
   'JAGUAR',
-  'LAMBORGHINI',
   'LAND ROVER',
   'LEXUS',
   'LINCOLN',
   'LOTUS',
   'LUCID',
   'MASERATI',
-  'MCLAREN',
   'MERCEDES-BENZ',
   'POLESTAR',
   'PORSCHE',
   'RIVIAN',
-  'ROLLS-ROYCE',
   'TESLA',
   'VOLVO',
 ]);
@@ -38,6 +44,10 @@ const MAX_LIGHT_TRUCK_POUNDS = 14_000;
 /** Returns the key of the tables by make. */
 export function getMakeKey(vehicle: Vehicle): string {
   return vehicle.make.toUpperCase();
+}
+
+export function isExoticMake(vehicle: Vehicle): boolean {
+  return EXOTIC_MAKES.has(getMakeKey(vehicle));
 }
 
 export function isLuxuryMake(vehicle: Vehicle): boolean {

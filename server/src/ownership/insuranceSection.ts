@@ -4,7 +4,12 @@ import {
   type SectionRequest,
   type SectionResult,
 } from '../reports/defineSection.ts';
-import { classifyVehicle, getAgeYears, type VehicleClass } from './classifyVehicle.ts';
+import {
+  classifyVehicle,
+  getAgeYears,
+  isExoticMake,
+  type VehicleClass,
+} from './classifyVehicle.ts';
 import {
   type CoverageLevel,
   coverageLevelSchema,
@@ -62,6 +67,12 @@ export function readInsurance(
     return {
       status: 'unavailable',
       reason: 'Our insurance averages cover cars, SUVs, vans and pickups.',
+    };
+  }
+  if (isExoticMake(vehicle)) {
+    return {
+      status: 'unavailable',
+      reason: 'Exotic cars cost far more to insure than our averages. Ask an insurer for a quote.',
     };
   }
 

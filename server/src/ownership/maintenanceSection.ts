@@ -4,7 +4,7 @@ import {
   type SectionRequest,
   type SectionResult,
 } from '../reports/defineSection.ts';
-import { classifyVehicle, getMakeKey, isLuxuryMake } from './classifyVehicle.ts';
+import { classifyVehicle, getMakeKey, isExoticMake, isLuxuryMake } from './classifyVehicle.ts';
 import { type Maintenance, maintenanceSchema } from './maintenanceSchema.ts';
 import {
   AVERAGE_YEARLY_COST,
@@ -27,6 +27,12 @@ export function readMaintenance({ vehicle }: SectionRequest): SectionResult<Main
     return {
       status: 'unavailable',
       reason: 'Our service schedules cover cars, SUVs, vans and pickups.',
+    };
+  }
+  if (isExoticMake(vehicle)) {
+    return {
+      status: 'unavailable',
+      reason: 'Exotic cars cost far more to service than our averages. Ask a dealer for prices.',
     };
   }
 

@@ -34,6 +34,10 @@ test('a territory gets no state name', () => {
   expect(readSectionData(readInsurance, { zip: PUERTO_RICO_ZIP }).stateName).toBeNull();
 });
 
+test('an exotic make gets no estimate from averages', () => {
+  expect(() => readSectionData(readInsurance, { make: 'FERRARI' })).toThrow('unavailable');
+});
+
 test('a motorcycle gets no estimate from car premiums', () => {
   expect(() => readSectionData(readInsurance, { bodyType: 'motorcycle' })).toThrow('unavailable');
 });

@@ -34,6 +34,10 @@ test.each([
   expect(listCosts('Oil change', { make })).toEqual([expectedCost]);
 });
 
+test('an exotic make gets no estimate from averages', () => {
+  expect(() => readSectionData(readMaintenance, { make: 'FERRARI' })).toThrow('unavailable');
+});
+
 test('a motorcycle gets no car schedule', () => {
   expect(() => readSectionData(readMaintenance, { bodyType: 'motorcycle' })).toThrow('unavailable');
 });
