@@ -9,6 +9,9 @@ test.each([
   ['AIR BAGS:SENSOR:SIDE IMPACT', 'Side impact sensor'],
   ['FUEL SYSTEM, GASOLINE:DELIVERY:FUEL PUMP', 'Fuel pump'],
   ['SUSPENSION:REAR:SPRINGS:COIL SPRINGS', 'Rear suspension coil springs'],
+  ['EXTERIOR LIGHTING:BRAKE LIGHTS:SWITCH', 'Brake light switch'],
+  ['STEERING: STEERING WHEEL/HANDLE BAR', 'Steering wheel'],
+  ['ENGINE AND ENGINE COOLING:ENGINE', null],
   ['STEERING', null],
 ])('formats %s as %s', (componentPath, expected) => {
   expect(formatComponentDetail(componentPath)).toBe(expected);

@@ -18,7 +18,7 @@ function PowertrainCard({ vehicle }: ModuleCardProps): ReactElement {
     powertrain && POWERTRAIN_NAMES[powertrain],
     transmission,
     drivetrain && DRIVETRAIN_NAMES[drivetrain],
-  ].filter(label => label !== null);
+  ].filter((label): label is string => label !== null && label !== engine);
 
   if (engine === null && labels.length === 0) {
     const reason = "The maker didn't report an engine for this VIN.";
