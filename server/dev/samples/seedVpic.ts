@@ -51,7 +51,7 @@ function loadSnapshot(catalog: Database): ImportCounts {
     const loader = createVpicLoader(catalog);
     copyTables(snapshot, loader);
     writeSampleSpecifications(snapshot, loader);
-    return { rowCount: loader.replaceCatalogTables() };
+    return loader.replaceCatalogTables();
   } finally {
     snapshot.close();
     rmSync(temporaryDirectory, { recursive: true });

@@ -74,7 +74,12 @@ export function defineGovernmentSection<DataSchema extends z.ZodType>({
         });
         return data === null
           ? { status: 'unavailable', reason: unmatchedReason }
-          : { status: 'available', source: source.label, asOf: source.importedAt, data };
+          : {
+              status: 'available',
+              source: source.label,
+              asOf: source.dataDate ?? source.importedAt,
+              data,
+            };
       }
 
       // One snapshot for all reads, so that an import that commits meanwhile cannot mix two versions.

@@ -7,13 +7,14 @@ import type { CatalogSource, SourceDescriptor } from './sourceRegistry.ts';
 
 export interface ImportCounts {
   rowCount: number;
+  dataDate?: CatalogSource['dataDate'];
   /** The number of rows left out, by reason. */
   skippedRowCounts?: Record<string, number>;
   /** The number of rows imported with a limitation, by limitation. */
   warningCounts?: Record<string, number>;
 }
 
-export interface ImportSummary extends ImportCounts, CatalogSource {
+export interface ImportSummary extends Omit<ImportCounts, 'dataDate'>, CatalogSource {
   durationMs: number;
 }
 
@@ -48,7 +49,8 @@ export function runImport(catalog: Database, job: ImportJob): Promise<ImportSumm
       throw new ImportError(`source "${key}" has no usable rows`);
     }
 
-    const row = { key, label, isSample, importedAt, rowCount: counts.rowCount };
+    const { rowCount, dataDate = null } = counts;
+    const row = { key, label, isSample, importedAt, dataDate, rowCount };
     catalog
       .insert(catalogSources)
       .values(row)

@@ -34,7 +34,7 @@ export function createReportService(dependencies: ReportDependencies): ReportSer
   function requireDecodeSource(): DecodeSource {
     const vpic = sources.getSource(vpicSource.key);
     if (!vpic) throw new ProblemError('catalogUnavailable');
-    return { source: vpic.label, asOf: vpic.importedAt };
+    return { source: vpic.label, asOf: vpic.dataDate ?? vpic.importedAt };
   }
 
   function findVehicle(vin: string): Vehicle | null {

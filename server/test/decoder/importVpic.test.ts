@@ -29,6 +29,13 @@ test('imports the newest dump of a directory and ignores unrecognized files', as
   expect(createVinDecoder(catalog).decodeVin(COMET_VIN)?.trim).toBe('Sport');
 });
 
+test('dates the source by its newest pattern', async () => {
+  const pattern = [buildPattern('C', 'trim', 'Sport', { updatedon: '2024-02-03 10:00:00' })];
+  const path = writeTemporaryFile(DUMP_FILE_NAME, buildVpicDump({ pattern }));
+
+  expect(await importPaths(openTestCatalog(), [path])).toMatchObject([{ dataDate: '2024-02-03' }]);
+});
+
 test('labels a sample import "Sample data"', async () => {
   const path = writeTemporaryFile(DUMP_FILE_NAME, SPORT_DUMP);
 

@@ -90,10 +90,19 @@ export async function createGovernmentCatalog(make = 'Honda', models = ['Accord'
     return reports.requireVehicle(decodedVehicle.vin);
   }
 
+  function readSection(name: string, overrides?: Partial<Vehicle>) {
+    return reports.readSection(name, {
+      vehicle: findVehicle(overrides),
+      location: null,
+      mileage: null,
+    });
+  }
+
   return {
     catalog,
     dataDirectory,
     importText,
+    readSection,
     findVehicle,
     importRecalls: (rows: Parameters<typeof formatRecalls>[0], period = 'POST_2010') =>
       importText(`FLAT_RCL_${period}.txt`, formatRecalls(rows)),
@@ -126,11 +135,7 @@ export async function createGovernmentCatalog(make = 'Honda', models = ['Accord'
 
     /** Returns the section's data, validated by `schema`, or null if it is unavailable. */
     readData<Schema extends z.ZodType>(name: string, schema: Schema, overrides?: Partial<Vehicle>) {
-      const result = reports.readSection(name, {
-        vehicle: findVehicle(overrides),
-        location: null,
-        mileage: null,
-      });
+      const result = readSection(name, overrides);
       return result.status === 'available' ? schema.parse(result.data) : null;
     },
   };

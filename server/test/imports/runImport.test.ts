@@ -45,7 +45,7 @@ test('registers the label, date and row count of the source', async () => {
   await importColor(catalog, 'red', { importedAt: new Date('2026-03-01') });
 
   expect(createSourceRegistry(catalog).listSources()).toEqual([
-    { ...REAL_SOURCE, rowCount: 1, importedAt: '2026-03-01T00:00:00.000Z' },
+    { ...REAL_SOURCE, rowCount: 1, dataDate: null, importedAt: '2026-03-01T00:00:00.000Z' },
   ]);
 });
 

@@ -7,6 +7,8 @@ export const catalogSources = sqliteTable('catalog_sources', {
   label: text('label').notNull(),
   /** An ISO 8601 timestamp. */
   importedAt: text('imported_at').notNull(),
+  /** The ISO 8601 date of the newest record. Null if the source's files have no dates. */
+  dataDate: text('data_date'),
   rowCount: integer('row_count').notNull(),
   isSample: integer('is_sample', { mode: 'boolean' }).notNull(),
 });

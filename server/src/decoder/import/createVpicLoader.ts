@@ -1,5 +1,6 @@
 import type { Database } from '../../database/openDatabase.ts';
 import { ImportError } from '../../imports/ImportError.ts';
+import type { ImportCounts } from '../../imports/runImport.ts';
 import { REQUIRED_TABLES, STAGING_TABLES } from './stagingTables.ts';
 import { transformStagingTables } from './transformStagingTables.ts';
 
@@ -12,8 +13,8 @@ export interface VpicLoader {
    * Table and column names are NHTSA's, in any case.
    */
   openTable(tableName: string, columns: string[]): RowWriter | null;
-  /** Replaces the catalog's vPIC tables with the rows written so far. Returns the pattern count. */
-  replaceCatalogTables(): number;
+  /** Replaces the catalog's vPIC tables with the rows written so far. Counts the patterns. */
+  replaceCatalogTables(): ImportCounts;
 }
 
 /**
@@ -71,12 +72,18 @@ export function createVpicLoader({ $client: connection }: Database): VpicLoader 
       if (emptyTables.length > 0) {
         throw new ImportError(`required tables are missing or empty: ${emptyTables.join(', ')}`);
       }
-      const patternCount = countRows('pattern');
+      const rowCount = countRows('pattern');
+      const dataDate = connection
+        .prepare<[], string | null>(
+          'SELECT date(max(coalesce(updatedon, createdon))) FROM temp.pattern',
+        )
+        .pluck()
+        .get();
       transformStagingTables(connection);
       for (const table of [...Object.keys(STAGING_TABLES), 'lookup']) {
         connection.exec(`DROP TABLE temp.${table}`);
       }
-      return patternCount;
+      return { rowCount, dataDate };
     },
   };
 }

@@ -14,6 +14,6 @@ export const vpicSource: FileSource = {
     );
     const loader = createVpicLoader(catalog);
     await readPostgresDump(newestFile, loader.openTable);
-    return { rowCount: loader.replaceCatalogTables() };
+    return loader.replaceCatalogTables();
   },
 };

@@ -27,14 +27,13 @@ export const COMPLAINT_LAYOUT = {
   },
 };
 
-function replacePeriod(catalog: Database, receivedDates: Set<string>): void {
+function getPeriod(receivedDates: Set<string>): { periodStart: string; periodEnd: string } {
   const dates = [...receivedDates].flatMap(text => parseFlatDate(text) ?? []).sort();
   const [periodStart, periodEnd] = [dates[0], dates.at(-1)];
   if (!periodStart || !periodEnd) {
     throw new ImportError('no vehicle complaint has a date of receipt');
   }
-  catalog.delete(complaintPeriod).run();
-  catalog.insert(complaintPeriod).values({ periodStart, periodEnd }).run();
+  return { periodStart, periodEnd };
 }
 
 function replaceCounts(catalog: Database, staging: ComplaintStaging): void {
@@ -79,8 +78,10 @@ export const complaintsSource: FileSource = {
         });
       });
     }
-    replacePeriod(catalog, receivedDates);
+    const period = getPeriod(receivedDates);
+    catalog.delete(complaintPeriod).run();
+    catalog.insert(complaintPeriod).values(period).run();
     replaceCounts(catalog, staging);
-    return counts;
+    return { ...counts, dataDate: period.periodEnd };
   },
 };

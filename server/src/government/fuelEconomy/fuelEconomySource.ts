@@ -18,12 +18,15 @@ export const fuelEconomySource: FileSource = {
       .values({ ...MODEL_YEAR_PLACEHOLDERS, vehicle: sql.placeholder('vehicle') })
       .prepare();
     const { counts, acceptRow } = createRowCounter();
+    let latestTimeMs = 0;
     for (const file of files) {
       await readCsvRows(file, { requiredColumns: EPA_COLUMNS }, row => {
+        latestTimeMs = Math.max(latestTimeMs, Date.parse(row.modifiedOn) || 0);
         const modelYear = acceptRow(row);
         if (modelYear) insertVehicle.run({ ...modelYear, vehicle: parseEpaRow(row) });
       });
     }
-    return counts;
+    const dataDate = latestTimeMs ? new Date(latestTimeMs).toISOString().slice(0, 10) : null;
+    return { ...counts, dataDate };
   },
 };

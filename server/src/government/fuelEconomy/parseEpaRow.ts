@@ -31,6 +31,7 @@ export const EPA_COLUMNS = [
   'combinedUF',
   'co2TailpipeGpm',
   'ghgScore',
+  'modifiedOn',
 ] as const;
 
 export type EpaRow = Record<(typeof EPA_COLUMNS)[number], string>;

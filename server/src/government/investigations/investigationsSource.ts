@@ -83,13 +83,15 @@ export const investigationsSource: FileSource = {
         collector.addRecord(record.actionNumber, record);
       });
     }
+    const dates: (string | null)[] = [];
     for (const { record, names } of collector.listDocuments()) {
       const investigation = buildInvestigation(record, names);
+      dates.push(investigation.openedDate, investigation.closedDate);
       catalog
         .insert(investigations)
         .values({ actionNumber: record.actionNumber, investigation })
         .run();
     }
-    return counts;
+    return { ...counts, dataDate: dates.filter(Boolean).sort().at(-1) };
   },
 };

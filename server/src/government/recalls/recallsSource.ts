@@ -74,6 +74,12 @@ function deleteReplacedRows(catalog: Database, files: ImportFile[]): void {
     .run();
 }
 
+/** Reads the table, because an import may replace only one of the two files. */
+function findLatestReportDate(catalog: Database): string | null {
+  const date = sql<string | null>`max(${recallCampaigns.recall} ->> 'reportDate')`;
+  return catalog.select({ date }).from(recallCampaigns).get()?.date ?? null;
+}
+
 export const recallsSource: FileSource = {
   key: 'recalls',
   label: 'NHTSA recalls',
@@ -123,6 +129,6 @@ export const recallsSource: FileSource = {
         recall: buildRecall(record, names),
       });
     }
-    return counts;
+    return { ...counts, dataDate: findLatestReportDate(catalog) };
   },
 };

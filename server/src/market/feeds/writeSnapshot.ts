@@ -43,7 +43,12 @@ export async function writeSnapshot(
     defaultDealerName: feed.defaultDealerName,
     currentYear: clock().getFullYear(),
   };
-  const counts: Required<ImportCounts> = { rowCount: 0, skippedRowCounts: {}, warningCounts: {} };
+  const counts: Required<ImportCounts> = {
+    rowCount: 0,
+    dataDate: null,
+    skippedRowCounts: {},
+    warningCounts: {},
+  };
 
   function skipRow(row: FeedRow, reason: string): void {
     incrementCount(counts.skippedRowCounts, reason);

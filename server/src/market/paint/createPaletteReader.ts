@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { listings } from '../../database/catalogSchema/listings.ts';
 import type { Database } from '../../database/openDatabase.ts';
 import type { Vehicle } from '../../decoder/vehicleSchema.ts';
+import { getOrCreate } from '../../government/collections.ts';
 import { cacheUntilImport } from '../../imports/catalogCache.ts';
 import type { PaintColor } from './paintSchema.ts';
 import { type ListedPaint, normalizePaintName, resolvePaint } from './resolvePaint.ts';
@@ -50,12 +51,8 @@ export function createPaletteReader(catalog: Database): (vehicle: Vehicle) => Pa
     () => new LRUCache<string, PaintColor[]>({ max: MAX_CACHED_PALETTES }),
   );
 
-  return ({ make, model, year }) => {
-    const cache = getCache();
-    const cacheKey = JSON.stringify([make, model, year]);
-    const palette =
-      cache.get(cacheKey) ?? buildPalette(make, selectPaints.all({ make, model, year }));
-    cache.set(cacheKey, palette);
-    return palette;
-  };
+  return ({ make, model, year }) =>
+    getOrCreate(getCache(), `${make}|${model}|${year}`, () =>
+      buildPalette(make, selectPaints.all({ make, model, year })),
+    );
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `catalog_sources` ADD `data_date` text;
