@@ -1,19 +1,16 @@
 import { createWriteStream } from 'node:fs';
-import type { IncomingMessage } from 'node:http';
 import { basename } from 'node:path';
-import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createGunzip } from 'node:zlib';
+import { HttpStatusCode } from 'axios';
 import { ImportError, toImportError } from '../imports/ImportError.ts';
-import { requestFile } from './requestFile.ts';
+import { downloadBody } from './downloadBody.ts';
 
 const MAX_DOWNLOAD_BYTES = 2 * 1024 ** 3;
 const IDLE_TIMEOUT_MS = 60_000;
 const TOTAL_TIMEOUT_MS = 2 * 60 * 60_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 const RETRY_LIMIT = 3;
-const NOT_MODIFIED_STATUS = 304;
 
 /** The HTTP validators that identify one version of a remote file. */
 export interface Validators {
@@ -36,61 +33,23 @@ export interface DownloadOptions extends DownloadLimits {
   validators?: Validators;
 }
 
-async function saveBody(response: IncomingMessage, path: string, maxBytes: number): Promise<void> {
-  const sizeError = new ImportError(`download size exceeds the limit of ${maxBytes} bytes`);
-  if (Number(response.headers['content-length']) > maxBytes) throw sizeError;
-
-  async function* limitSize(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
-    let byteCount = 0;
-    for await (const chunk of chunks) {
-      byteCount += chunk.length;
-      if (byteCount > maxBytes) throw sizeError;
-      yield chunk;
-    }
-  }
-  const isGzip = response.headers['content-encoding'] === 'gzip';
-  await pipeline(
-    response,
-    isGzip ? createGunzip() : new PassThrough(),
-    limitSize,
-    createWriteStream(path),
-  );
-}
-
-/** Throws an ImportError only for a failure that another attempt would repeat. */
-async function attemptDownload(
+function attemptDownload(
   url: string,
   path: string,
   options: DownloadOptions,
 ): Promise<Validators | null> {
   const { etag, lastModified } = options.validators ?? {};
-  const signal = AbortSignal.timeout(options.totalTimeoutMs ?? TOTAL_TIMEOUT_MS);
-  const response = await requestFile(url, {
-    headers: {
-      'user-agent': 'Lotlight',
-      'accept-encoding': 'gzip',
-      ...(etag && { 'if-none-match': etag }),
-      ...(lastModified && { 'if-modified-since': lastModified }),
-    },
-    timeout: options.idleTimeoutMs ?? IDLE_TIMEOUT_MS,
-    signal,
-  });
-
-  try {
-    const { statusCode = 0, headers } = response;
-    if (statusCode === NOT_MODIFIED_STATUS) return null;
-    if (statusCode !== 200) {
-      const message = `download failed with HTTP ${statusCode}`;
-      const isTransient = statusCode >= 500 || statusCode === 408 || statusCode === 429;
-      throw isTransient ? new Error(message) : new ImportError(message);
-    }
-    await saveBody(response, path, options.maxBytes ?? MAX_DOWNLOAD_BYTES);
-    // A body without a declared length ends normally when the signal closes its connection.
-    signal.throwIfAborted();
+  const bodyOptions = {
+    headers: { 'If-None-Match': etag, 'If-Modified-Since': lastModified, Accept: '*/*' },
+    maxBytes: options.maxBytes ?? MAX_DOWNLOAD_BYTES,
+    idleTimeoutMs: options.idleTimeoutMs ?? IDLE_TIMEOUT_MS,
+    totalTimeoutMs: options.totalTimeoutMs ?? TOTAL_TIMEOUT_MS,
+  };
+  return downloadBody(url, bodyOptions, async (chunks, { status, headers }) => {
+    if (status === HttpStatusCode.NotModified) return null;
+    await pipeline(chunks, createWriteStream(path));
     return { etag: headers.etag, lastModified: headers['last-modified'] };
-  } finally {
-    response.destroy();
-  }
+  });
 }
 
 /**

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
+import type { RequestHandler } from 'express';
 import { beforeEach, expect, test } from 'vitest';
 import { downloadFile, type DownloadOptions } from '../../src/sync/downloadFile.ts';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.ts';
@@ -158,3 +159,10 @@ test.each([
     expect(readFileSync(outputPath, 'utf8')).toBe(expected);
   },
 );
+
+test('rejects a redirect loop', async () => {
+  const redirect: RequestHandler = (_request, response) => response.redirect('/rows.csv');
+  server.faults.push(...Array<RequestHandler>(100).fill(redirect));
+
+  await expect(downloadRows()).rejects.toThrow('Maximum number of redirects exceeded');
+});

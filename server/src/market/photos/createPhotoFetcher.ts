@@ -1,6 +1,6 @@
-import http, { type IncomingMessage } from 'node:http';
-import https from 'node:https';
+import { buffer } from 'node:stream/consumers';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import { downloadBody } from '../../sync/downloadBody.ts';
 
 /** Returns the bytes at `url`, which the caller must still check to be an image. */
 export type PhotoFetcher = (url: string) => Promise<Buffer>;
@@ -15,26 +15,10 @@ export interface PhotoFetcherOptions {
 
 const MAX_PHOTO_BYTES = 15 * 1024 ** 2;
 export const PHOTO_TIMEOUT_MS = 10_000;
-const MAX_REDIRECTS = 3;
-const REQUEST_HEADERS = { 'user-agent': 'Lotlight', accept: 'image/*' };
-
-async function readBody(body: AsyncIterable<Buffer>, maxBytes: number): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of body) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) {
-      throw new Error(`photo size exceeds the limit of ${maxBytes} bytes`);
-    }
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
 
 /**
  * A feed chooses the URLs, so the agents refuse private addresses. They check each connection after
- * DNS resolution, which also covers redirects. `got` is not used here: its streams can emit an
- * unhandled error after their body has ended, which would let a photo host crash the server.
+ * DNS resolution, which also covers redirects.
  */
 export function createPhotoFetcher({
   maxBytes = MAX_PHOTO_BYTES,
@@ -42,33 +26,12 @@ export function createPhotoFetcher({
   allowedAddresses = [],
 }: PhotoFetcherOptions = {}): PhotoFetcher {
   const agentOptions = { allowIPAddressList: allowedAddresses };
-  const httpAgent = new RequestFilteringHttpAgent(agentOptions);
-  const httpsAgent = new RequestFilteringHttpsAgent(agentOptions);
-
-  function sendRequest(url: URL, signal: AbortSignal): Promise<IncomingMessage> {
-    const [client, agent] = url.protocol === 'http:' ? [http, httpAgent] : [https, httpsAgent];
-    return new Promise((resolve, reject) => {
-      client
-        .get(url, { agent, signal, headers: REQUEST_HEADERS }, resolve)
-        .on('error', reject)
-        .on('close', () =>
-          reject(new Error('photo host closed the connection without a response')),
-        );
-    });
-  }
-
-  return async photoUrl => {
-    const signal = AbortSignal.timeout(timeoutMs);
-    let url = new URL(photoUrl);
-    for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount += 1) {
-      const response = await sendRequest(url, signal);
-      if (response.statusCode === 200) return readBody(response, maxBytes);
-
-      response.destroy();
-      const { location } = response.headers;
-      if (!location) throw new Error(`photo download failed with HTTP ${response.statusCode}`);
-      url = new URL(location, url);
-    }
-    throw new Error(`photo download exceeds the limit of ${MAX_REDIRECTS} redirects`);
+  const options = {
+    maxBytes,
+    totalTimeoutMs: timeoutMs,
+    headers: { Accept: 'image/*' },
+    httpAgent: new RequestFilteringHttpAgent(agentOptions),
+    httpsAgent: new RequestFilteringHttpsAgent(agentOptions),
   };
+  return url => downloadBody(url, options, chunks => buffer(chunks));
 }
