@@ -2,6 +2,7 @@ import { and, eq, inArray, or } from 'drizzle-orm';
 import { identities, users } from '../database/appSchema/accounts.ts';
 import { magicLinks } from '../database/appSchema/auth.ts';
 import type { Database } from '../database/openDatabase.ts';
+import { runWithPragma } from '../database/runWithPragma.ts';
 
 const CHECKPOINT_RETRY_DELAY_MS = 60_000;
 
@@ -12,16 +13,13 @@ function truncateWriteAheadLog(database: Database): void {
 
   // A reader in another process, such as a backup, blocks the truncation. Waiting for it would
   // stall every request, so the truncation is retried later instead.
-  const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true });
-  connection.pragma('busy_timeout = 0');
-  try {
-    const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
-    if (isBusy) {
-      setTimeout(() => truncateWriteAheadLog(database), CHECKPOINT_RETRY_DELAY_MS).unref();
-    }
-  } finally {
-    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
-  }
+  const isBusy = runWithPragma(
+    connection,
+    'busy_timeout',
+    0,
+    () => connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1,
+  );
+  if (isBusy) setTimeout(() => truncateWriteAheadLog(database), CHECKPOINT_RETRY_DELAY_MS).unref();
 }
 
 /** Deletes the user's row, which cascades to every table with `ownerColumns`. */

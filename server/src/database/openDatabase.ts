@@ -35,6 +35,8 @@ export function openDatabase(dataDirectory: string, name: DatabaseName): Databas
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
   const connection = new Sqlite(join(dataDirectory, `${name}.sqlite`));
   connection.pragma('foreign_keys = ON');
+  // better-sqlite3's default in WAL mode is NORMAL, with which a power loss can undo a commit.
+  connection.pragma('synchronous = FULL');
   // Overwrites deleted rows, which SQLite otherwise leaves readable in the file.
   if (name === 'app') connection.pragma('secure_delete = ON');
 

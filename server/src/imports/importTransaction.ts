@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import type { Database } from '../database/openDatabase.ts';
+import { runWithPragma } from '../database/runWithPragma.ts';
 import { invalidateCatalogCaches } from './catalogCache.ts';
 
 const LOCK_RETRY_INTERVAL_MS = 200;
@@ -10,18 +11,14 @@ function tryBeginTransaction(connection: Sqlite.Database): boolean {
   if (connection.inTransaction) {
     return false;
   }
-  const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true });
-  connection.pragma('busy_timeout = 0');
   try {
-    connection.exec('BEGIN IMMEDIATE');
+    runWithPragma(connection, 'busy_timeout', 0, () => connection.exec('BEGIN IMMEDIATE'));
     return true;
   } catch (error) {
     if (error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY')) {
       return false;
     }
     throw error;
-  } finally {
-    connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
   }
 }
 
