@@ -8,6 +8,7 @@ import { removeFeed } from '../market/feeds/removeFeed.ts';
 import { openReportDependencies } from '../openReportDependencies.ts';
 import { createImportReporter } from './importReporter.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
+import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 interface ImportListingsOptions {
   feed: string;
@@ -43,7 +44,10 @@ export function createImportListingsCommand(): Command {
         defaultDealerName: dealer ?? registeredFeed?.defaultDealerName ?? null,
         defaultZip: zip ?? registeredFeed?.defaultZip ?? null,
       };
-      const summary = await importFeed(dependencies, settings, createImportReporter());
+      const summary = await importFeed(dependencies, settings, {
+        ...createImportReporter(),
+        resolvePath: resolveArgumentPath,
+      });
       if (!summary) console.log(`${feed}: unchanged, so no listing was confirmed`);
     });
 }

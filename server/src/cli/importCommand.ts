@@ -3,6 +3,7 @@ import { openDatabase } from '../database/openDatabase.ts';
 import { importPaths } from '../imports/importPaths.ts';
 import { createImportReporter } from './importReporter.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
+import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 export function createImportCommand(): Command {
   return new Command('import')
@@ -10,6 +11,6 @@ export function createImportCommand(): Command {
     .argument('<path...>', 'files, or directories of them')
     .action(async (paths: string[]) => {
       const catalog = openDatabase(requireDataDirectory(), 'catalog');
-      await importPaths(catalog, paths, createImportReporter());
+      await importPaths(catalog, paths.map(resolveArgumentPath), createImportReporter());
     });
 }

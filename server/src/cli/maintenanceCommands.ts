@@ -8,6 +8,7 @@ import { deleteExpiredRows } from '../operations/deleteExpiredRows.ts';
 import { restoreBackup } from '../operations/restoreBackup.ts';
 import { createSourceStatusReader, type SourceStatus } from '../operations/sourceStatus.ts';
 import { requireDataDirectory } from './requireDataDirectory.ts';
+import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 function getBackupDirectory(): string {
   return process.env.BACKUP_DIRECTORY || join(requireDataDirectory(), 'backups');
@@ -56,7 +57,7 @@ export function createMaintenanceCommands(): Command[] {
 
     new Command('restore-backup')
       .description('verify a backup and copy it into a DATA_DIRECTORY that holds no database')
-      .argument('<directory>', 'one backup, as create-backup prints it')
+      .argument('<directory>', 'one backup, as create-backup prints it', resolveArgumentPath)
       .action((backupPath: string) => {
         restoreBackup(backupPath, requireDataDirectory());
         console.log(`${backupPath}: restored`);

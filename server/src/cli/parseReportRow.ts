@@ -1,41 +1,21 @@
-import { z } from 'zod';
-import { zipSchema } from '../geography/zipSchema.ts';
-import { ImportError } from '../imports/ImportError.ts';
-import type { CsvRow } from '../imports/readCsvRows.ts';
+import { locateZip } from '../geography/locateZip.ts';
+import { parseZip } from '../market/feeds/createListingLocator.ts';
+import type { FeedRow } from '../market/feeds/feedColumns.ts';
+import { parseMileage } from '../market/feeds/parseFeedListing.ts';
+import type { SectionRequest } from '../reports/defineSection.ts';
 import { mileageSchema } from '../reports/reportInputsSchema.ts';
-import { vinSchema } from '../reports/reportSchemas.ts';
 
-const reportRowSchema = z.object({
-  /** A malformed VIN is kept, and is reported as one that does not decode. */
-  vin: vinSchema.or(z.string()),
-  mileage: mileageSchema.nullable(),
-  zip: zipSchema.nullable(),
-});
+export type ReportRow = Omit<SectionRequest, 'vehicle'> | { error: string };
 
-export type ReportRow = z.infer<typeof reportRowSchema>;
-
-/** Reads "45,000 mi" as 45000. */
-function parseMileage(text: string): number {
-  return Math.round(Number(text.replace(/(?<=\d)(?:,|\s*mi(?:les)?$)/gi, '')));
-}
-
-/** Drops a ZIP+4 suffix and restores the leading zeros that spreadsheets remove. */
-function normalizeZip(text: string): string {
-  return text.replace(/-\d{4}$/, '').replace(/^\d{3,4}$/, digits => digits.padStart(5, '0'));
-}
-
-/** Throws an ImportError that names the column if `mileage` or `zip` is present and invalid. */
-export function parseReportRow(row: CsvRow<'vin'>): ReportRow {
-  const mileage = row.mileage?.trim();
-  const zip = row.zip?.trim();
-  const result = reportRowSchema.safeParse({
-    vin: row.vin,
-    mileage: mileage ? parseMileage(mileage) : null,
-    zip: zip ? normalizeZip(zip) : null,
-  });
-  if (!result.success) {
-    const columns = result.error.issues.map(issue => issue.path.join('.'));
-    throw new ImportError(columns.map(column => `invalid ${column} "${row[column]}"`).join(', '));
+/** Returns an `error` that names the column if the mileage or ZIP code is present and invalid. */
+export function parseReportRow(row: FeedRow): ReportRow {
+  const mileageText = row.getValue('mileage') ?? row.getValue('kilometers');
+  const mileage = parseMileage(row);
+  if (mileageText && !mileageSchema.safeParse(mileage).success) {
+    return { error: `invalid mileage "${mileageText}"` };
   }
-  return result.data;
+  const zip = parseZip(row);
+  const location = zip ? locateZip(zip) : null;
+  if (!location && row.getValue('zip')) return { error: `invalid zip "${row.getValue('zip')}"` };
+  return { mileage, location };
 }

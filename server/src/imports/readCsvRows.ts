@@ -8,29 +8,16 @@ import { readTextChunks } from './readLines.ts';
 export type CsvRow<Column extends string> = Record<Column, string> &
   Partial<Record<string, string>>;
 
-export interface CsvOptions<Column extends string> {
-  requiredColumns: readonly Column[];
-  /** Normalizes each header name before `requiredColumns` are looked up. */
-  transformHeader?: (name: string) => string;
-  /** Reads missing trailing fields as blank. By default they are refused as a sign of truncation. */
-  allowShortRows?: boolean;
-}
-
-function parseHeader(fields: string[], options: CsvOptions<string>): string[] {
-  const header = options.transformHeader ? fields.map(options.transformHeader) : fields;
-  const missingColumns = options.requiredColumns.filter(column => !header.includes(column));
+function parseHeader(header: string[], requiredColumns: readonly string[]): string[] {
+  const missingColumns = requiredColumns.filter(column => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new ImportError(`header is missing columns: ${missingColumns.join(', ')}`);
   }
   return header;
 }
 
-function parseRow(
-  header: string[],
-  fields: string[],
-  { allowShortRows }: CsvOptions<string>,
-): Record<string, string> {
-  if (fields.length > header.length || (fields.length < header.length && !allowShortRows)) {
+function parseRow(header: string[], fields: string[]): Record<string, string> {
+  if (fields.length !== header.length) {
     throw new ImportError(`expected ${header.length} fields, got ${fields.length}`);
   }
   return Object.fromEntries(header.map((name, index) => [name, fields[index] ?? '']));
@@ -43,7 +30,7 @@ function parseRow(
  */
 export function readCsvRows<Column extends string>(
   file: ImportFile,
-  options: CsvOptions<Column>,
+  { requiredColumns }: { requiredColumns: readonly Column[] },
   onRow: (row: CsvRow<Column>) => void,
 ): Promise<void> {
   const stream = Readable.from(readTextChunks(file));
@@ -59,9 +46,9 @@ export function readCsvRows<Column extends string>(
       return;
     }
     if (header) {
-      onRow(parseRow(header, fields, options));
+      onRow(parseRow(header, fields));
     } else {
-      header = parseHeader(fields, options);
+      header = parseHeader(fields, requiredColumns);
     }
   }
 

@@ -1,7 +1,10 @@
+import { dirname } from 'node:path';
 import { expect, test } from 'vitest';
+import { createDataDirectory } from '../support/createDataDirectory.ts';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.ts';
 import { openTestCatalog, writeTemporaryFile } from '../support/importFiles.ts';
 import { runCli } from '../support/runCli.ts';
+import { startCli } from '../support/startServerProcess.ts';
 import { buildVpicDump, COMET_VIN, DUMP_FILE_NAME, importVpicDump } from '../support/vpicDump.ts';
 
 test('import prints a summary', () => {
@@ -63,4 +66,51 @@ test('print-report refuses an unknown section name', () => {
     status: 1,
     stderr: expect.stringContaining('Expected one or more of: all'),
   });
+});
+
+async function printReport(contents: string | Buffer) {
+  const { dataDirectory } = await createDataDirectory();
+  const path = writeTemporaryFile('vins.csv', contents);
+  const { status, stdout } = runCli(dataDirectory, 'print-report', path, '--sections', 'costRates');
+  return {
+    status,
+    reports: stdout
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line)),
+  };
+}
+
+test('print-report reads a UTF-16 export with a title and semicolons', async () => {
+  const text = `\ufeffMy cars\r\n\r\nVIN #;Zip Code\r\n${COMET_VIN};30301\r\n`;
+
+  const { reports } = await printReport(Buffer.from(text, 'utf16le'));
+
+  expect(reports).toMatchObject([
+    { vin: COMET_VIN, sections: { costRates: { data: { stateName: 'Georgia' } } } },
+  ]);
+});
+
+test('print-report continues after an invalid row, and exits with 1', async () => {
+  const result = await printReport(`vin,zip\n${COMET_VIN},00000\n${COMET_VIN},30301\n`);
+
+  expect(result).toMatchObject({
+    status: 1,
+    reports: [
+      { error: 'invalid zip "00000"' },
+      { sections: { costRates: { status: 'available' } } },
+    ],
+  });
+});
+
+test("a relative path is resolved against npm's INIT_CWD", async () => {
+  const settings = {
+    DATA_DIRECTORY: createTemporaryDirectory(),
+    INIT_CWD: dirname(writeTemporaryFile('feed.csv', `VIN,Price\n${COMET_VIN},9000\n`)),
+  };
+
+  const { output } = await startCli(settings, 'import-listings', 'feed.csv', '--feed', 'Lot')
+    .result;
+
+  expect(output).toContain('Lot: imported 1 ');
 });

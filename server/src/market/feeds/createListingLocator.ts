@@ -17,7 +17,7 @@ export type ListingLocator = (row: FeedRow) => ListingLocation;
 const ADDRESS_ZIP_PATTERN = /(?:, ?[A-Z]{2},? |postal_code\W{1,4})(\d{5})\b/;
 
 /** Accepts ZIP+4, and restores the leading zeros that a spreadsheet drops. */
-function parseZip(row: FeedRow): string | undefined {
+export function parseZip(row: FeedRow): string | undefined {
   const match =
     /^(\d{3,5})(?:[- ]?\d{4}|\.0+)?$/.exec(row.getValue('zip') ?? '') ??
     ADDRESS_ZIP_PATTERN.exec(row.getValue('address') ?? '');

@@ -50,8 +50,8 @@ function normalizeHeaderName(name: string): string {
   return name.toLowerCase().replace(/\[\d+\]|\((usd|mi|miles)\)|[^a-z0-9]/g, '');
 }
 
-/** Returns null unless `cells` names a VIN column and a price column. */
-export function parseHeader(cells: string[]): FeedColumns | null {
+/** Returns null unless `cells` names a column for each of `requiredFields`. */
+export function parseHeader(cells: string[], requiredFields: FeedField[]): FeedColumns | null {
   const names = cells.map(normalizeHeaderName);
   const findIndexes = (expectedName: string): number[] =>
     names.flatMap((name, index) => (name === expectedName ? index : []));
@@ -61,7 +61,7 @@ export function parseHeader(cells: string[]): FeedColumns | null {
       expectedNames.split(' ').flatMap(findIndexes),
     ]),
   );
-  return columns.get('vin')?.length && columns.get('price')?.length ? columns : null;
+  return requiredFields.every(field => columns.get(field)?.length) ? columns : null;
 }
 
 export function createFeedRow(columns: FeedColumns, cells: string[]): FeedRow {

@@ -10,6 +10,11 @@ import type { FeedDependencies } from './writeSnapshot.ts';
 /** Also matches a mistyped URL, whose credentials a "no such file" error would print. */
 const URL_LIKE_PATTERN = /^\s*[a-z]{2,}:\/|:[^/\\]*@|\?.*=/i;
 
+interface FeedOptions extends FeedImportOptions, DownloadLimits {
+  /** Makes a path absolute. Defaults to resolving it against the working directory. */
+  resolvePath?: (path: string) => string;
+}
+
 /**
  * Imports the feed at the path or URL `settings.location`, and registers it for `sync`. Returns null
  * if nothing changed. No error names the URL, which can hold credentials.
@@ -17,10 +22,10 @@ const URL_LIKE_PATTERN = /^\s*[a-z]{2,}:\/|:[^/\\]*@|\?.*=/i;
 export async function importFeed(
   dependencies: FeedDependencies,
   settings: FeedSettings & { location: string },
-  options: FeedImportOptions & DownloadLimits = {},
+  { resolvePath = resolve, ...options }: FeedOptions = {},
 ): Promise<ImportSummary | null> {
   if (!URL_LIKE_PATTERN.test(settings.location)) {
-    const location = resolve(settings.location);
+    const location = resolvePath(settings.location);
     return importFeedFile(dependencies, location, { ...settings, location }, options);
   }
 

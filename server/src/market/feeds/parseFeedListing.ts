@@ -56,7 +56,7 @@ function parsePrice(row: FeedRow): number | null {
   return prices.some(Number.isNaN) ? NaN : null;
 }
 
-function parseMileage(row: FeedRow): number | null {
+export function parseMileage(row: FeedRow): number | null {
   const mileageText = row.getValue('mileage');
   const distance = parseFeedNumber(mileageText ?? row.getValue('kilometers') ?? '');
   if (distance === null || distance === UNKNOWN_VALUE) return null;

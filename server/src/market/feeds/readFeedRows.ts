@@ -3,7 +3,13 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { ImportError, toImportError } from '../../imports/ImportError.ts';
 import { MAX_LINE_LENGTH } from '../../imports/readLines.ts';
-import { createFeedRow, type FeedColumns, type FeedRow, parseHeader } from './feedColumns.ts';
+import {
+  createFeedRow,
+  type FeedColumns,
+  type FeedField,
+  type FeedRow,
+  parseHeader,
+} from './feedColumns.ts';
 import type { FeedFile } from './inspectFeedFile.ts';
 
 const MAX_HEADER_LINE_NUMBER = 50;
@@ -11,13 +17,15 @@ const MAX_PREVIEW_LENGTH = 100_000;
 const DELIMITERS = [',', '\t', '|', ';'];
 
 interface FeedHeader {
-  lineNumber: number;
   delimiter: string;
   columns: FeedColumns;
   columnCount: number;
 }
 
-export interface FeedRowHandlers {
+interface FeedReadOptions {
+  requiredFields: FeedField[];
+  /** Accepts a short last row without a line break, which is otherwise taken as truncation. */
+  allowShortLastRow?: boolean;
   onRow(row: FeedRow): void;
   /** Receives a row with more fields than the header, whose values may be in the wrong columns. */
   onMalformedRow(row: FeedRow): void;
@@ -32,33 +40,32 @@ async function* readText(file: FeedFile): AsyncGenerator<string> {
 }
 
 /** The delimiter is detected on the header alone: titles and photo lists hold other delimiters. */
-async function findHeader(file: FeedFile): Promise<FeedHeader> {
+async function findHeader(file: FeedFile, requiredFields: FeedField[]): Promise<FeedHeader> {
   let preview = '';
   for await (const text of readText(file)) {
     preview += text;
     if (preview.length > MAX_PREVIEW_LENGTH) break;
   }
-  for (const [index, line] of preview.split('\n', MAX_HEADER_LINE_NUMBER).entries()) {
+  for (const line of preview.split('\n', MAX_HEADER_LINE_NUMBER)) {
     const { data, meta } = Papa.parse<string[]>(line, { delimitersToGuess: DELIMITERS });
     const [cells = []] = data;
-    const columns = parseHeader(cells);
-    if (columns) {
-      const { delimiter } = meta;
-      return { lineNumber: index + 1, delimiter, columns, columnCount: cells.length };
-    }
+    const columns = parseHeader(cells, requiredFields);
+    if (columns) return { delimiter: meta.delimiter, columns, columnCount: cells.length };
   }
+  const columnNames = requiredFields.map(field => (field === 'vin' ? 'VIN' : field)).join(' and ');
   throw new ImportError(
-    `expected delimited text (CSV) with VIN and price columns in the first ${MAX_HEADER_LINE_NUMBER} lines`,
+    `expected delimited text (CSV) with ${columnNames} columns in the first ${MAX_HEADER_LINE_NUMBER} lines`,
     { fileName: file.name },
   );
 }
 
 /**
- * Passes each non-blank row below the header to `handlers`. Rejects with an ImportError if the file
+ * Passes each non-blank row below the header to `onRow`. Rejects with an ImportError if the file
  * is truncated or a stray quote hides rows, because the missing VINs would be recorded as removed.
  */
-export async function readFeedRows(file: FeedFile, handlers: FeedRowHandlers): Promise<void> {
-  const header = await findHeader(file);
+export async function readFeedRows(file: FeedFile, options: FeedReadOptions): Promise<void> {
+  const header = await findHeader(file, options.requiredFields);
+  let isHeaderRead = false;
   let lineNumber = 0;
   let unparsedLength = 0;
   let isLastLineUnterminated = false;
@@ -82,13 +89,17 @@ export async function readFeedRows(file: FeedFile, handlers: FeedRowHandlers): P
     if (errors.some(error => error.code === 'MissingQuotes' || hasLineBreak())) {
       throw new ImportError('quoted field is unterminated');
     }
+    if (!isHeaderRead) {
+      isHeaderRead = parseHeader(cells, options.requiredFields) !== null;
+      return;
+    }
     const lastValueIndex = cells.findLastIndex(cell => cell.trim() !== '');
-    if (lineNumber <= header.lineNumber || lastValueIndex === -1) return;
+    if (lastValueIndex === -1) return;
 
     lastFieldCount = cells.length;
     const row = createFeedRow(header.columns, cells);
-    if (lastValueIndex < header.columnCount) handlers.onRow(row);
-    else handlers.onMalformedRow(row);
+    if (lastValueIndex < header.columnCount) options.onRow(row);
+    else options.onMalformedRow(row);
   }
 
   const stream = Readable.from(readBoundedText());
@@ -105,7 +116,7 @@ export async function readFeedRows(file: FeedFile, handlers: FeedRowHandlers): P
   });
 
   // Any other short row is valid: spreadsheets leave out trailing empty cells.
-  if (isLastLineUnterminated && lastFieldCount < header.columnCount) {
+  if (!options.allowShortLastRow && isLastLineUnterminated && lastFieldCount < header.columnCount) {
     throw new ImportError(
       `file is truncated: expected ${header.columnCount} fields, got ${lastFieldCount}`,
       { fileName: file.name, lineNumber },
