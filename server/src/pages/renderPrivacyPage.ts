@@ -14,7 +14,10 @@ export function renderPrivacyPage(operator: Operator): Page {
 
       <h2>What we keep</h2>
       <ul>
-        <li>Your email address and, if you sign in with Apple or Google, the ID they give us.</li>
+        <li>
+          Your email address and, if you sign in with Apple or Google, the ID they give us. Apple
+          also gives us a token, which we use only to end that sign-in when you delete your account.
+        </li>
         <li>The ZIP code you type. The app never asks for your phone's location.</li>
         <li>The VINs you search and save, what you enter about them, and your report layout.</li>
         <li>Your plan and the store's reference for it. We never see your payment details.</li>
@@ -29,14 +32,17 @@ export function renderPrivacyPage(operator: Operator): Page {
       <ul>
         <li>Reports and photos come from our server. No dealer or agency learns who searched.</li>
         <li>Our mail service receives your address to deliver the emails you ask for.</li>
-        <li>Apple or Google knows that you use Lotlight if you sign in or pay through them.</li>
+        <li>
+          Apple or Google knows that you use Lotlight if you sign in or pay through them. A purchase
+          carries your account's random ID.
+        </li>
         <li>A website that you open from a report, such as a dealer's, has its own policy.</li>
       </ul>
 
       <h2>The camera</h2>
       <p>
         VINs are read on your phone, and no picture is uploaded. On Android, the scanner is Google's
-        ML Kit, which may send Google diagnostics about the device and its own performance.
+        ML Kit, and the app is built with its usage reporting disconnected.
       </p>
 
       <h2>Your choices</h2>
