@@ -16,6 +16,7 @@ const dataDirectory =
   process.env.DATA_DIRECTORY || fileURLToPath(new URL('../.data', import.meta.url));
 const publicUrl = process.env.PUBLIC_URL || `http://${host}:${port}`;
 
+console.log('Loading sample data; the first start takes the longest');
 await seedCatalog(dataDirectory);
 // Keeps the sample listings live while the server runs.
 setInterval(() => seedCatalog(dataDirectory), hoursToMilliseconds(SAMPLE_REFRESH_HOURS)).unref();

@@ -38,7 +38,7 @@ async function issueCertificate(
     subject,
     issuer: issuer?.subject ?? subject,
     notBefore: new Date('2020-01-01'),
-    notAfter: new Date('2049-01-01'),
+    notAfter: new Date('9999-12-31'),
     signingAlgorithm: ALGORITHM,
     publicKey,
     signingKey: issuer?.privateKey ?? privateKey,

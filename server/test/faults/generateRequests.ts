@@ -120,7 +120,7 @@ function encodeForm(values: unknown) {
     .join('&');
 }
 
-/** Returns the same `requestCount` requests on every run. */
+/** Returns the distinct requests among `requestCount` samples, the same ones on every run. */
 export function generateRequests(operation: Operation, requestCount: number) {
   const [[contentType, { schema }] = ['application/json', { schema: {} }]] = Object.entries(
     operation.requestBody?.content ?? {},
@@ -139,7 +139,7 @@ export function generateRequests(operation: Operation, requestCount: number) {
     bodyLength: chooseMostly<number | undefined>(fc.constant(undefined), fc.nat(50)),
   });
 
-  return fc.sample(arbitrary, { seed: SEED, numRuns: requestCount }).map(sample => {
+  const requests = fc.sample(arbitrary, { seed: SEED, numRuns: requestCount }).map(sample => {
     const path = operation.path.replace(/\{(\w+)\}/g, (_, name) =>
       encodeValue(sample.pathValues[name]),
     );
@@ -151,4 +151,5 @@ export function generateRequests(operation: Operation, requestCount: number) {
       body: operation.requestBody && body?.slice(0, sample.bodyLength),
     };
   });
+  return [...new Map(requests.map(request => [JSON.stringify(request), request])).values()];
 }

@@ -1,12 +1,15 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { startLocalIssuer } from '../../dev/identity/startLocalIssuer.ts';
-import { seedCatalog } from '../../dev/samples/seedCatalog.ts';
+import { seedGovernmentData } from '../../dev/samples/government/seedGovernmentData.ts';
+import { SAMPLE_VINS } from '../../dev/samples/sampleVehicles.ts';
+import { createVinDecoder } from '../../src/decoder/createVinDecoder.ts';
 import { startBillingServer } from '../billing/startBillingServer.ts';
-import { openDataDirectory } from '../support/createDataDirectory.ts';
+import { buildVehicle } from '../support/buildVehicle.ts';
+import { createFeedFixture } from '../support/createFeedFixture.ts';
+import { openTestCatalog } from '../support/importFiles.ts';
+import type { TestServer } from '../support/startTestServer.ts';
 import { insertEntitlement } from '../support/userRows.ts';
+import { importVpicDump } from '../support/vpicDump.ts';
 import { API_OPERATIONS, generateRequests, type Operation } from './generateRequests.ts';
 
 const REQUESTS_PER_OPERATION = 100;
@@ -37,32 +40,51 @@ const PAGE_OPERATIONS: Operation[] = [
   ),
 ];
 
-let dataDirectory: string;
+/** Decodes the sample VINs as a 2003 Accord, and passes every other VIN to the real decoder. */
+async function createDecoder() {
+  const catalog = openTestCatalog();
+  await importVpicDump(catalog);
+  const { decodeVin } = createVinDecoder(catalog);
+  const sampleVins: string[] = Object.values(SAMPLE_VINS);
+  return {
+    decodeVin: (vin: string) => (sampleVins.includes(vin) ? buildVehicle({ vin }) : decodeVin(vin)),
+  };
+}
 
-beforeAll(async () => {
-  dataDirectory = mkdtempSync(join(tmpdir(), 'lotlight-'));
-  await seedCatalog(dataDirectory);
-  return () => rmSync(dataDirectory, { recursive: true });
-}, 300_000);
+/** Every section has data, so that a request with a malformed value reaches its reader. */
+async function startSeededServer() {
+  const { catalog, clock, importRecords } = createFeedFixture();
+  await seedGovernmentData(catalog);
+  const records = Object.values(SAMPLE_VINS).map(VIN => ({ VIN, Color: 'Red' }));
+  await importRecords(records, { defaultZip: '30301' });
+  const issuer = await startLocalIssuer(clock);
+  onTestFinished(issuer.close);
+  return startBillingServer({ catalog, decoder: await createDecoder(), identity: issuer.settings });
+}
 
-test.each([...API_OPERATIONS, ...PAGE_OPERATIONS])(
-  '$method $path answers malformed requests without a server error',
-  async operation => {
-    const dependencies = openDataDirectory(dataDirectory);
-    const issuer = await startLocalIssuer(dependencies.clock);
-    onTestFinished(issuer.close);
-    const server = await startBillingServer({ ...dependencies, identity: issuer.settings });
+function createSubscriber(server: TestServer) {
+  const client = server.createSignedInClient();
+  insertEntitlement(server, client.userId);
+  return client;
+}
 
+// One test, because seeding a server takes longer than an operation's requests.
+test('every route answers malformed requests without a server error', async () => {
+  const server = await startSeededServer();
+  let client = createSubscriber(server);
+
+  for (const operation of [...API_OPERATIONS, ...PAGE_OPERATIONS]) {
     for (const request of generateRequests(operation, REQUESTS_PER_OPERATION)) {
-      // Each request has its own user, because some operations end the session.
-      const client = server.createSignedInClient();
-      insertEntitlement(server, client.userId);
+      // Sign-out and account deletion end the session.
+      if (!server.services.sessions.findSessionUser(client.sessionToken)) {
+        client = createSubscriber(server);
+      }
 
       const response = await client[operation.method](request.url)
         .set(request.headers)
         .send(request.body);
 
-      expect(response.status, JSON.stringify(request)).toBeLessThan(500);
+      expect.soft(response.status, JSON.stringify([operation.method, request])).toBeLessThan(500);
     }
-  },
-);
+  }
+});

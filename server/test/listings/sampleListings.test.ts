@@ -7,15 +7,13 @@ import { listFeeds } from '../../src/market/feeds/feedRegistry.ts';
 import { listingsSection } from '../../src/market/listings/listingsSection.ts';
 import { createFeedFixture } from '../support/createFeedFixture.ts';
 
-const OPTIONS = { timeout: 60_000 };
-
 async function createSeededFixture() {
   const fixture = createFeedFixture();
   await seedListings(fixture.catalog, fixture.clock());
   return fixture;
 }
 
-test('gives every sample VIN a live listing that is labeled as a sample', OPTIONS, async () => {
+test('gives every sample VIN a live listing that is labeled as a sample', async () => {
   const fixture = await createSeededFixture();
 
   for (const vin of Object.values(SAMPLE_VINS)) {
@@ -26,7 +24,7 @@ test('gives every sample VIN a live listing that is labeled as a sample', OPTION
   }
 });
 
-test('a later start keeps the samples live, with the same photo ids', OPTIONS, async () => {
+test('a later start keeps the samples live, with the same photo ids', async () => {
   const fixture = await createSeededFixture();
   const photoId = fixture.findStoredListing()?.photoId;
 
@@ -36,7 +34,7 @@ test('a later start keeps the samples live, with the same photo ids', OPTIONS, a
   expect(fixture.readListings().currentListing).toMatchObject({ photoId });
 });
 
-test('the first real feed deletes the samples for good', OPTIONS, async () => {
+test('the first real feed deletes the samples for good', async () => {
   const fixture = await createSeededFixture();
 
   await fixture.importRecords([{}]);

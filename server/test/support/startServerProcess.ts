@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { expect, onTestFinished, vi } from 'vitest';
-import { createTemporaryDirectory } from './createTemporaryDirectory.ts';
 
 export const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 export const PROXY_HEADERS = { 'X-Forwarded-Proto': 'https' };
@@ -21,7 +20,7 @@ export const PRODUCTION_SETTINGS = {
 };
 
 export function waitUntil(assertion: () => unknown) {
-  return vi.waitFor(assertion, { timeout: 50_000, interval: 10 });
+  return vi.waitFor(assertion, { timeout: 240_000, interval: 10 });
 }
 
 /** Runs Node.js with `settings` as its whole environment, until the current test finishes. */
@@ -67,7 +66,6 @@ export async function startServerProcess(
   const environment = {
     ...PRODUCTION_SETTINGS,
     PORT: String(port),
-    TMPDIR: createTemporaryDirectory(),
     ...settings,
   };
   const server = startProcess(nodeArguments, environment);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import type { RequestHandler } from 'express';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { downloadFile, type DownloadOptions } from '../../src/sync/downloadFile.ts';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.ts';
 import { type FileServer, startFileServer } from '../support/startFileServer.ts';
@@ -89,9 +89,7 @@ test('refuses a gzip body that decompresses past maxBytes', async () => {
 test('follows a redirect whose body never ends', async () => {
   server.faults.push((_request, response) => response.status(302).location('/rows.csv').write('a'));
 
-  await downloadRows({ idleTimeoutMs: 500 });
-  // Vitest fails the run if the timeout raises an unhandled error.
-  await sleep(700);
+  await downloadRows();
 
   expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
 });
@@ -117,19 +115,18 @@ test("saves the whole body when a redirect's connection drops during the downloa
   expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
 });
 
-test.each([200, 304, 404])(
-  'raises no late error when the timeouts elapse after a %i',
-  async status => {
-    server.faults.push((_request, response) => response.sendStatus(status));
+test.each([200, 304, 404])('leaves no timeout pending after a %i', async status => {
+  server.faults.push((_request, response) => response.sendStatus(status));
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
 
-    const [result] = await Promise.allSettled([
-      downloadRows({ idleTimeoutMs: 500, totalTimeoutMs: 500 }),
-    ]);
-    await sleep(700);
+  const [result] = await Promise.allSettled([downloadRows()]);
 
-    expect(result.status).toBe(status === 404 ? 'rejected' : 'fulfilled');
-  },
-);
+  expect(result.status).toBe(status === 404 ? 'rejected' : 'fulfilled');
+  expect(vi.getTimerCount()).toBe(0);
+});
 
 test.each(['idleTimeoutMs', 'totalTimeoutMs'])(
   'discards a body without a length that reaches %s',
