@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { marketSnapshots } from '../../database/appSchema/marketSnapshots.ts';
+import { runWithPragma } from '../../database/runWithPragma.ts';
 import type { StoreDependencies } from '../../dependencies.ts';
 import type { MarketSnapshot } from './marketSnapshot.ts';
 
@@ -53,7 +54,10 @@ export function createMarketSnapshotStore({
     },
 
     saveSnapshot(key, document) {
-      upsertRow.run({ ...key, expiresAt: new Date(document.expiresAtMs), document });
+      // A snapshot that a power loss undoes is built again, so its commit does not wait for the disk.
+      runWithPragma(appDatabase.$client, 'synchronous', 'NORMAL', () =>
+        upsertRow.run({ ...key, expiresAt: new Date(document.expiresAtMs), document }),
+      );
     },
   };
 }
