@@ -15,7 +15,7 @@ import {
   submitVin,
 } from './support/renderApp';
 
-const DELETE_ROUTE = 'delete /saved/{vin}';
+const DELETE_ROUTE = 'delete /saved';
 
 async function renderSavedTab() {
   stubApi.setRoutes({

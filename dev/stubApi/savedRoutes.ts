@@ -20,7 +20,7 @@ export function createSavedRoutes(): StubRoutes {
       savedReports = [savedReport];
       return savedReport;
     },
-    'delete /saved/{vin}': () => {
+    'delete /saved': () => {
       savedReports = [];
     },
     'get /layout': () => layout,

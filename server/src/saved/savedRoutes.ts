@@ -45,13 +45,12 @@ const saveReport = defineRoute({
 
 const deleteSavedReport = defineRoute({
   method: 'delete',
-  path: '/saved/{vin}',
+  path: '/saved',
   operationId: 'deleteSavedReport',
   summary: "Deletes a saved report, if there is one. The user's inputs for the VIN are kept.",
-  request: { params: vinParamsSchema },
+  request: { query: vinParamsSchema },
   response: z.void(),
-  handle: ({ user, params }, { savedReports }) =>
-    savedReports.deleteSavedReport(user.id, params.vin),
+  handle: ({ user, query }, { savedReports }) => savedReports.deleteSavedReport(user.id, query.vin),
 });
 
 export const SAVED_ROUTES = [listSavedReports, saveReport, deleteSavedReport];

@@ -31,12 +31,12 @@ const listRecentSearches = defineRoute({
 
 const hideRecentSearch = defineRoute({
   method: 'delete',
-  path: '/searches/{vin}',
+  path: '/searches',
   operationId: 'hideRecentSearch',
   summary: 'Hides a VIN from the recent searches. Quota and access do not change.',
-  request: { params: vinParamsSchema },
+  request: { query: vinParamsSchema },
   response: z.void(),
-  handle: ({ user, params }, { searchHistory }) => searchHistory.hideSearch(user.id, params.vin),
+  handle: ({ user, query }, { searchHistory }) => searchHistory.hideSearch(user.id, query.vin),
 });
 
 export const SEARCH_ROUTES = [searchVin, listRecentSearches, hideRecentSearch];

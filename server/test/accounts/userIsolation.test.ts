@@ -37,8 +37,8 @@ test("a user's writes change none of another user's data", async () => {
     .put('/layout')
     .send({ order: ['recalls'], hidden: [] })
     .expect(200);
-  await otherUser.delete(`/saved/${SAVED_VIN}`).expect(204);
-  await otherUser.delete(`/searches/${SAVED_VIN}`).expect(204);
+  await otherUser.delete(`/saved?vin=${SAVED_VIN}`).expect(204);
+  await otherUser.delete(`/searches?vin=${SAVED_VIN}`).expect(204);
   await otherUser.post('/account/delete').send({ userId: owner.userId }).expect(204);
 
   expect(await readUserData(owner)).toEqual(expectedData);

@@ -13,7 +13,7 @@ async function startServerWithExpiringRows() {
   await server.anonymousClient.post('/auth/magic').send({ email: client.email });
   await server.services.deletionLinks.sendLinks(client.email);
   await client.post('/search').send({ vin: ACCORD_VIN });
-  await client.delete(`/searches/${ACCORD_VIN}`);
+  await client.delete(`/searches?vin=${ACCORD_VIN}`);
   const insertSnapshot = server.appDatabase.$client.prepare(`
     INSERT INTO market_snapshots (vin, zip, is_sample, expires_at, document)
     VALUES (?, '30301', 0, ?, '{}')`);

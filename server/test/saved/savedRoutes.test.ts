@@ -93,13 +93,13 @@ test('changes a label at MAX_SAVED_REPORTS', async () => {
 test('deletes a saved report', async () => {
   await saveReport();
 
-  await client.delete(`/saved/${VIN}`);
+  await client.delete(`/saved?vin=${VIN}`);
 
   expect(await listSavedReports()).toEqual([]);
 });
 
 test('returns 204 for the deletion of a VIN that is not saved', async () => {
-  expect((await client.delete(`/saved/${VIN}`)).status).toBe(204);
+  expect((await client.delete(`/saved?vin=${VIN}`)).status).toBe(204);
 });
 
 test("does not list another user's report", async () => {
@@ -111,7 +111,7 @@ test("does not list another user's report", async () => {
 test("does not delete another user's report", async () => {
   await saveReport();
 
-  await server.createSignedInClient().delete(`/saved/${VIN}`);
+  await server.createSignedInClient().delete(`/saved?vin=${VIN}`);
 
   expect(await listSavedReports()).toHaveLength(1);
 });

@@ -57,7 +57,7 @@ test("hides a VIN from this user's list only", async () => {
   await searchVins(client, [ACCORD_VIN]);
   await searchVins(otherClient, [ACCORD_VIN]);
 
-  await client.delete(`/searches/${ACCORD_VIN}`).expect(204);
+  await client.delete(`/searches?vin=${ACCORD_VIN}`).expect(204);
 
   expect(await listRecentVins(client)).toEqual([]);
   expect(await listRecentVins(otherClient)).toEqual([ACCORD_VIN]);
@@ -67,7 +67,7 @@ test('keeps the charge and the access of a hidden VIN', async () => {
   const client = (await startTestServer()).createSignedInClient();
   await searchVins(client, [ACCORD_VIN]);
 
-  await client.delete(`/searches/${ACCORD_VIN}`);
+  await client.delete(`/searches?vin=${ACCORD_VIN}`);
 
   expect((await client.get('/profile')).body.freeSearchesUsed).toBe(1);
   expect((await client.get(`/report/${ACCORD_VIN}`)).status).toBe(200);

@@ -8,8 +8,8 @@ import { replaceQueryData, updateQueryData } from './queryDefinition';
 import { queryKeys } from './queryKeys';
 
 const REPORT_LISTS = {
-  savedReports: { getQuery: getSavedReportsQuery, deletePath: '/saved/{vin}' },
-  recentSearches: { getQuery: getRecentSearchesQuery, deletePath: '/searches/{vin}' },
+  savedReports: { getQuery: getSavedReportsQuery, deletePath: '/saved' },
+  recentSearches: { getQuery: getRecentSearchesQuery, deletePath: '/searches' },
 } as const;
 
 export type ReportListName = keyof typeof REPORT_LISTS;
@@ -52,7 +52,7 @@ export async function sendDeletion(
   { listName, vin }: Deletion,
 ): Promise<void> {
   const { getQuery, deletePath } = REPORT_LISTS[listName];
-  await api.delete(deletePath, { path: { vin } });
+  await api.delete(deletePath, { query: { vin } });
   await updateQueryData<{ vin: string }[]>(queryClient, getQuery(api), items =>
     items.filter(item => item.vin !== vin),
   );
