@@ -49,7 +49,7 @@ export async function startStubApi(): Promise<StubApi> {
     const body = JSON.parse((await text(request)) || 'null');
     requests.push({ route, query: Object.fromEntries(url.searchParams), body });
 
-    const reply = (handlers[route] ?? failWith(404, 'notFound'))(body as never);
+    const reply = await (handlers[route] ?? failWith(404, 'notFound'))(body as never);
     if (!(reply instanceof StubFault)) sendJson(response, reply === undefined ? 204 : 200, reply);
     else if (reply.problem) sendJson(response, reply.problem.status, reply.problem);
   }
