@@ -12,7 +12,7 @@ test('says that a found history report is not a clean history', async () => {
 
   await pressButton('Open Listings');
 
-  expect(await screen.findByText('CARFAX report found')).toBeOnTheScreen();
+  expect(await screen.findByText('Report from CARFAX')).toBeOnTheScreen();
   expect(screen.getByText(/not a clean history/)).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { STUB_SPARSE_MARKET } from '../dev/stubApi/market';
-import { findRequests, pressButton, renderReport, services, stubApi } from './support/renderApp';
+import { STUB_MARKET, STUB_SPARSE_MARKET } from '../dev/stubApi/market';
+import { findRequests, pressButton, renderReport, services } from './support/renderApp';
+import { setSectionData } from './support/setSectionData';
 
 async function addInput(label: string, text: string) {
   await pressButton(`Add ${label.toLowerCase()}`);
@@ -41,20 +42,22 @@ test('keeps an entered price when filling from the live listing', async () => {
 });
 
 test('shows the national value with fewer than 3 comparables', async () => {
-  stubApi.setRoutes({
-    'get /report/{vin}/market': () => ({
-      status: 'available',
-      source: 'Sample data',
-      asOf: '2027-01-04',
-      data: STUB_SPARSE_MARKET,
-    }),
-  });
+  setSectionData('market', STUB_SPARSE_MARKET);
 
   await renderReport();
 
   const card = within(screen.getByTestId('module-localValue'));
   expect(await card.findByText('Not enough local data')).toBeOnTheScreen();
   expect(card.getByText('$21,900')).toBeOnTheScreen();
+});
+
+test('marks a value that rests on an assumed mileage', async () => {
+  setSectionData('market', { ...STUB_MARKET, mileage: 96_000, isMileageAssumed: true });
+
+  await renderReport();
+
+  const card = within(screen.getByTestId('module-localValue'));
+  expect(await card.findByText('Assumes 96,000 mi')).toBeOnTheScreen();
 });
 
 test('requests the market again after a ZIP change', async () => {

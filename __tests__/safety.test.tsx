@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { STUB_VIN } from '../dev/stubApi/fixtures';
 import { STUB_RECALL, STUB_RECALLS } from '../dev/stubApi/recalls';
@@ -91,6 +91,24 @@ test("shows the selected variant's rating", async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Regular cab' }));
 
   expect(screen.getByLabelText('3 out of 5 stars')).toBeOnTheScreen();
+});
+
+test('opens on a rated variant when the first variant is unrated', async () => {
+  const variants = [{ ...STUB_UNRATED, label: 'Chassis cab' }, ...STUB_VARIANT_RATINGS.variants];
+  setSectionData('safetyRatings', { ...STUB_VARIANT_RATINGS, variants });
+
+  await renderSafetyScreen();
+
+  expect(await screen.findByRole('radio', { name: 'Crew cab' })).toBeChecked();
+  expect(screen.queryByText(/Not rated/)).toBeNull();
+});
+
+test('shows the range of overall ratings on the card when variants differ', async () => {
+  setSectionData('safetyRatings', STUB_VARIANT_RATINGS);
+
+  await renderReport();
+
+  expect(await within(screen.getByTestId('module-safety')).findByText('3–5')).toBeOnTheScreen();
 });
 
 test('states the period that the complaints cover', async () => {

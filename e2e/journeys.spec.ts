@@ -54,7 +54,8 @@ test('a seller reads the values and exports a sticker at the list price', async 
   await app.openReport(SAMPLE_VINS.accord);
   await app.enterNumber('Mileage', '58200');
   const valueCard = await app.scrollToCard('localValue');
-  await expect(valueCard).toContainText('Estimate at 58,200 mi');
+  await expect(valueCard).toContainText('Retail estimate');
+  await expect(valueCard).not.toContainText('Assumes');
   await expect(valueCard).toContainText(/Trade-in\$[\d,]+/);
 
   await app.getButton('Open Offer').click();

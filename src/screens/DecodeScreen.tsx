@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { Card } from '../components/Card';
-import {
-  listOriginRows,
-  listPowertrainRows,
-  listVehicleRows,
-} from '../components/decode/decodeRows';
+import { DecodedVehicleCard } from '../components/decode/DecodedVehicleCard';
 import { DecodeSourceNote } from '../components/decode/DecodeSourceNote';
+import { PowertrainSummary } from '../components/decode/powertrainModule';
+import { SpecificationGrid } from '../components/decode/SpecificationGrid';
+import { listEngineSpecifications } from '../components/decode/specifications';
 import { VinSegments } from '../components/decode/VinSegments';
-import { DetailTable } from '../components/DetailTable';
-import { EmissionsDetail } from '../components/fuel/EmissionsDetail';
+import { EmissionsCard } from '../components/fuel/emissionsModule';
 import { FuelEconomyDetail } from '../components/fuel/FuelEconomyDetail';
+import { Note } from '../components/Note';
 import { PaintDetails } from '../components/paint/PaintDetails';
 import { DetailScroll } from '../components/report/DetailScroll';
 import { DetailSection } from '../components/report/DetailSection';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { SectionHeading } from '../components/SectionHeading';
-import { Text } from '../components/Text';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElement {
@@ -26,10 +24,16 @@ export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElemen
         <DetailScroll
           {...route.params}
           parts={{
-            specifications: <DetailTable rows={listVehicleRows(vehicle)} />,
+            specifications: <DecodedVehicleCard vehicle={vehicle} />,
             paint: <PaintDetails vehicle={vehicle} />,
             powertrain: (
-              <DetailTable title="Engine and drivetrain" rows={listPowertrainRows(vehicle)} />
+              <>
+                <SectionHeading title="Engine and drivetrain" />
+                <Card>
+                  <PowertrainSummary vehicle={vehicle} />
+                  <SpecificationGrid specifications={listEngineSpecifications(vehicle)} />
+                </Card>
+              </>
             ),
             fuelEconomy: (
               <DetailSection vin={vin} sections={['fuelEconomy']} title="Fuel economy">
@@ -38,7 +42,14 @@ export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElemen
             ),
             emissions: (
               <DetailSection vin={vin} sections={['fuelEconomy']} title="Emissions">
-                {() => <EmissionsDetail vehicle={vehicle} />}
+                {() => (
+                  <>
+                    <SectionHeading title="Emissions" />
+                    <Card>
+                      <EmissionsCard vehicle={vehicle} />
+                    </Card>
+                  </>
+                )}
               </DetailSection>
             ),
             vinBreakdown: (
@@ -47,10 +58,9 @@ export function DecodeScreen({ route }: StackScreenProps<'Decode'>): ReactElemen
                 <Card>
                   <VinSegments vehicle={vehicle} />
                 </Card>
-                <DetailTable rows={listOriginRows(vehicle)} />
-                <Text preset="small" color="foregroundMuted">
+                <Note preset="small">
                   We leave out what the maker didn't report. A VIN doesn't list a vehicle's options.
-                </Text>
+                </Note>
                 <DecodeSourceNote vin={vin} />
               </>
             ),

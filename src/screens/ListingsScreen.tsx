@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '../components/Card';
 import { DealerListingCard } from '../components/listings/DealerListingCard';
-import { HistoryReportLinks } from '../components/listings/HistoryReportLinks';
+import {
+  HISTORY_REPORT_CAUTION,
+  HistoryReportLinks,
+} from '../components/listings/HistoryReportLinks';
 import { ListingBadges } from '../components/listings/ListingBadges';
 import { MileageCheckCard } from '../components/listings/mileageCheckModule';
 import { PhotoGallery } from '../components/listings/PhotoGallery';
@@ -10,6 +13,7 @@ import { DetailScroll } from '../components/report/DetailScroll';
 import { DetailSection } from '../components/report/DetailSection';
 import { VehicleScreen } from '../components/report/VehicleScreen';
 import { SectionHeading } from '../components/SectionHeading';
+import { Text } from '../components/Text';
 import { spacing } from '../constants/theme';
 import { useSectionData } from '../hooks/useSections';
 import type { StackScreenProps } from '../navigation/routes';
@@ -58,6 +62,11 @@ export function ListingsScreen({ route }: StackScreenProps<'Listings'>): ReactEl
                 {listings && (
                   <Card>
                     <HistoryReportLinks reports={listings.historyReports} />
+                    {listings.historyReports.length > 0 && (
+                      <Text preset="smallBold" color="warning">
+                        {HISTORY_REPORT_CAUTION}
+                      </Text>
+                    )}
                   </Card>
                 )}
                 <TitleCheckLinks vin={vin} />

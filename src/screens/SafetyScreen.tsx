@@ -14,7 +14,8 @@ import type { StackScreenProps } from '../navigation/routes';
 
 export function SafetyScreen({ route }: StackScreenProps<'Safety'>): ReactElement {
   const { vin } = route.params;
-  const [variantIndex, setVariantIndex] = useState(0);
+  const [variantLabel, setVariantLabel] = useState<string | null>(null);
+  const hasRatingData = useSectionData(vin, 'safetyRatings') !== null;
   const hasRecallData = useSectionData(vin, 'recalls') !== null;
   return (
     <VehicleScreen vin={vin} title="Safety">
@@ -27,19 +28,21 @@ export function SafetyScreen({ route }: StackScreenProps<'Safety'>): ReactElemen
                 {({ safetyRatings }) => (
                   <RatingsDetail
                     safetyRatings={safetyRatings}
-                    variantIndex={variantIndex}
-                    onSelectVariant={setVariantIndex}
+                    variantLabel={variantLabel}
+                    onSelectVariant={setVariantLabel}
                   />
                 )}
               </DetailSection>
             ),
-            crashTests: (
-              <DetailSection vin={vin} sections={['safetyRatings']} title="Crash tests">
-                {({ safetyRatings }) => (
-                  <CrashTestsDetail safetyRatings={safetyRatings} variantIndex={variantIndex} />
-                )}
-              </DetailSection>
-            ),
+            ...(hasRatingData && {
+              crashTests: (
+                <DetailSection vin={vin} sections={['safetyRatings']} title="Crash tests">
+                  {({ safetyRatings }) => (
+                    <CrashTestsDetail safetyRatings={safetyRatings} variantLabel={variantLabel} />
+                  )}
+                </DetailSection>
+              ),
+            }),
             recalls: (
               <>
                 <DetailSection vin={vin} sections={['recalls']} title="Recalls">

@@ -11,6 +11,11 @@ export interface ResolvedFuelEconomy {
 
 export const UNIT_LABELS = { mpg: 'MPG', mpge: 'MPGe' } as const;
 
+/** A plug-in hybrid is rated in MPG on gasoline, and has electric figures too. */
+export function isPlugInHybrid({ unit, electric }: EpaConfiguration): boolean {
+  return unit === 'mpg' && electric !== null;
+}
+
 /** Ignores a `chosenId` that no longer fits the VIN. Returns null without configurations. */
 export function resolveFuelEconomy(
   { configurations, defaultConfigurationId }: FuelEconomy,

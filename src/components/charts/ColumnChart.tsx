@@ -9,7 +9,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 
 const MIN_SEGMENT_HEIGHT = 2;
-/** Seven four-digit labels fit a 320-point screen up to this text scale. */
+/** Seven four-character labels fit a 320-point screen up to this text scale. */
 const MAX_LABEL_SCALE = 1.15;
 
 export interface ChartColumn {

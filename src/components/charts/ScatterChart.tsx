@@ -46,7 +46,7 @@ interface ScatterChartProps extends AxisProps {
   marker: Marker;
 }
 
-const HEIGHT = 200;
+const HEIGHT = 176;
 
 /** Points around a trend line, with one point marked. */
 export function ScatterChart({

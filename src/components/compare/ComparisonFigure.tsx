@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, getTintStyle, radii } from '../../constants/theme';
 import type { ComparisonCell } from '../../utils/compare/ranking';
+import { Caption } from '../Caption';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { useColumnTitle } from './useColumnTitle';
@@ -46,11 +47,7 @@ export function ComparisonFigure({
       >
         {text ?? '–'}
       </Text>
-      {Boolean(note) && (
-        <Text preset="small" color="foregroundMuted" align="center">
-          {note}
-        </Text>
-      )}
+      {Boolean(note) && <Caption align="center">{note}</Caption>}
     </View>
   );
 }

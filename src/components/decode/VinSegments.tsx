@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTintStyle, radii, type Tone } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Vehicle } from '../../services/api/generated/schema';
 import { formatPlant } from '../../utils/vehicleNames';
 import { hasValidCheckDigit } from '../../utils/vin/checkDigit';
@@ -19,7 +20,11 @@ function splitVin(vehicle: Vehicle): VinSegment[] {
   const plant = formatPlant(vehicle);
   const checkResult = hasValidCheckDigit(vin) ? 'matches' : "doesn't match";
   return [
-    { characters: vin.slice(0, 3), meaning: `Made by ${vehicle.displayMake}`, tone: 'accent' },
+    {
+      characters: vin.slice(0, 3),
+      meaning: `Made by ${vehicle.manufacturer ?? vehicle.displayMake}`,
+      tone: 'accent',
+    },
     { characters: vin.slice(3, 8), meaning: 'Model, body and engine', tone: 'chartViolet' },
     { characters: vin.slice(8, 9), meaning: `Check digit ${checkResult}`, tone: 'neutral' },
     { characters: vin.slice(9, 10), meaning: `Model year ${vehicle.year}`, tone: 'success' },
@@ -39,12 +44,13 @@ interface VinSegmentsProps {
 /** The VIN in its six parts, with what each one says. */
 export function VinSegments({ vehicle }: VinSegmentsProps): ReactElement {
   const segments = splitVin(vehicle);
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Row aria-hidden gap={3}>
         {segments.map(({ characters, meaning, tone }) => (
           <View key={meaning} style={[styles.segment, getTintStyle(tone)]}>
-            <Text preset="numeric" color={tone} maxFontSizeMultiplier={1.15}>
+            <Text preset={isNarrow ? 'numericSmall' : 'numeric'} color={tone}>
               {characters}
             </Text>
           </View>
@@ -72,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderWidth: 1,
   },
-  characters: { minWidth: '24%' },
+  characters: { minWidth: '27%' },
 });

@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { DecodeSourceNote } from './DecodeSourceNote';
 import { DrivetrainDiagram } from './DrivetrainDiagram';
 
-function PowertrainCard({ vehicle }: ModuleCardProps): ReactElement {
+export function PowertrainSummary({ vehicle }: ModuleCardProps): ReactElement {
   const { engine, horsepower, transmission, drivetrain, powertrain } = vehicle;
   const labels = [
     powertrain && POWERTRAIN_NAMES[powertrain],
@@ -25,23 +25,29 @@ function PowertrainCard({ vehicle }: ModuleCardProps): ReactElement {
     return <SectionPlaceholder state={{ status: 'unavailable', reason }} />;
   }
   return (
-    <>
-      <Row gap={16}>
-        <Column fill gap={8}>
-          <Column gap={0}>
-            {horsepower !== null && <Figure value={formatInteger(horsepower)} suffix="hp" />}
-            {engine !== null && (
-              <Text preset={horsepower === null ? 'sectionTitle' : 'bodyBold'}>{engine}</Text>
-            )}
-          </Column>
-          <Row wrap gap={6}>
-            {labels.map(label => (
-              <Pill key={label} label={label} />
-            ))}
-          </Row>
+    <Row gap={16}>
+      <Column fill gap={8}>
+        <Column gap={0}>
+          {horsepower !== null && <Figure value={formatInteger(horsepower)} suffix="hp" />}
+          {engine !== null && (
+            <Text preset={horsepower === null ? 'sectionTitle' : 'bodyBold'}>{engine}</Text>
+          )}
         </Column>
-        {drivetrain && drivetrain !== '2WD' && <DrivetrainDiagram drivetrain={drivetrain} />}
-      </Row>
+        <Row wrap gap={6}>
+          {labels.map(label => (
+            <Pill key={label} label={label} />
+          ))}
+        </Row>
+      </Column>
+      {drivetrain && drivetrain !== '2WD' && <DrivetrainDiagram drivetrain={drivetrain} />}
+    </Row>
+  );
+}
+
+function PowertrainCard({ vehicle }: ModuleCardProps): ReactElement {
+  return (
+    <>
+      <PowertrainSummary vehicle={vehicle} />
       <DecodeSourceNote vin={vehicle.vin} />
     </>
   );

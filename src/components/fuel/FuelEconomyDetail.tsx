@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useFuelEconomy } from '../../hooks/useFuelEconomy';
-import type { EpaConfiguration, FuelGrade } from '../../services/api/generated/schema';
+import type { FuelGrade } from '../../services/api/generated/schema';
+import { joinDetails } from '../../utils/format';
 import { formatEpaRange } from '../../utils/fuelEconomy';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
-import { type DetailRow, DetailTable } from '../DetailTable';
 import type { ModuleCardProps } from '../report/defineModule';
 import { SectionHeading } from '../SectionHeading';
-import { FuelEconomySummary } from './FuelEconomySummary';
+import { FuelEconomyCard } from './fuelEconomyModule';
 
 const FUEL_LABELS: Record<FuelGrade, string> = {
   regular: 'Regular gas',
@@ -18,24 +19,21 @@ const FUEL_LABELS: Record<FuelGrade, string> = {
   other: 'Alternative fuel',
 };
 
-function listFuelRows(candidates: EpaConfiguration[]): DetailRow[] {
+export function FuelEconomyDetail({ vehicle }: ModuleCardProps): ReactElement | null {
+  const candidates = useFuelEconomy(vehicle.vin)?.candidates;
+  if (!candidates) return null;
+
   const fuelLabels = new Set(candidates.map(({ fuelGrade }) => FUEL_LABELS[fuelGrade]));
   const kwhPer100Miles = formatEpaRange(candidates, ({ electric }) => electric?.kwhPer100Miles);
-  return [
-    { label: 'Fuel type', value: [...fuelLabels].join(', ') },
-    { label: 'Electricity use', value: kwhPer100Miles && `${kwhPer100Miles} kWh per 100 mi` },
-  ];
-}
-
-export function FuelEconomyDetail({ vehicle }: ModuleCardProps): ReactElement {
-  const fuelEconomy = useFuelEconomy(vehicle.vin);
   return (
     <>
-      <SectionHeading title="Fuel economy" />
+      <SectionHeading overline={joinDetails([...fuelLabels])} title="Fuel economy" />
       <Card>
-        <FuelEconomySummary vehicle={vehicle} />
+        <FuelEconomyCard vehicle={vehicle} />
+        {kwhPer100Miles !== null && (
+          <Caption>Uses {kwhPer100Miles} kWh per 100 miles on electricity.</Caption>
+        )}
       </Card>
-      {fuelEconomy && <DetailTable rows={listFuelRows(fuelEconomy.candidates)} />}
     </>
   );
 }

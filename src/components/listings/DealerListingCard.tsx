@@ -6,6 +6,7 @@ import { formatDate, formatDollars } from '../../utils/format';
 import { listPriceChanges, type PriceChange } from '../../utils/market/dealerListings';
 import { formatDollarChange } from '../../utils/market/marketValues';
 import { Button } from '../Button';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { SourceNote } from '../report/SourceNote';
 import { Row } from '../Row';
@@ -14,14 +15,16 @@ import { ListingSummary } from './ListingSummary';
 
 function PriceChangeRow({ seenAt, price, change }: PriceChange): ReactElement {
   return (
-    <Row accessible>
-      <Text fill color="foregroundMuted">
-        {formatDate(seenAt)}
-      </Text>
-      <Text preset="caption" color={change !== null && change < 0 ? 'success' : 'foregroundMuted'}>
-        {change === null ? 'First seen' : formatDollarChange(change)}
-      </Text>
-      <Text preset="numericSmall">{formatDollars(price)}</Text>
+    <Row accessible wrap rowGap={0} justify="space-between">
+      <Caption>{formatDate(seenAt)}</Caption>
+      <Row>
+        {change !== null && (
+          <Text preset="caption" color={change < 0 ? 'success' : 'foregroundMuted'}>
+            {formatDollarChange(change)}
+          </Text>
+        )}
+        <Text preset="numericSmall">{formatDollars(price)}</Text>
+      </Row>
     </Row>
   );
 }

@@ -7,7 +7,8 @@ import { describeProvenance } from '../../utils/market/dealerListings';
 import { Column } from '../Column';
 import { IconLabel } from '../IconLabel';
 import { ListRow } from '../ListRow';
-import { Text } from '../Text';
+
+export const HISTORY_REPORT_CAUTION = 'A found report is not a clean history. Read it.';
 
 interface HistoryReportLinksProps {
   reports: HistoryReport[];
@@ -33,14 +34,11 @@ export function HistoryReportLinks({ reports }: HistoryReportLinksProps): ReactE
           key={url}
           isExternal
           icon={FileText}
-          title={`${provider} report found`}
+          title={`Report from ${provider}`}
           subtitle={describeProvenance(provenance)}
           onPress={() => openUrl(url)}
         />
       ))}
-      <Text preset="smallBold" color="warning">
-        A found report is not a clean history. Read it.
-      </Text>
     </Column>
   );
 }

@@ -9,6 +9,8 @@ import { Touchable } from '../Touchable';
 import { PhotoImage } from './PhotoImage';
 import { PhotoViewer } from './PhotoViewer';
 
+const THUMBNAIL_GAP = 8;
+
 interface PhotoGalleryProps {
   photos: ListingPhoto[];
   /** The parent's horizontal padding, which the thumbnails scroll through. */
@@ -68,8 +70,6 @@ export function PhotoGallery({ photos, inset, hasCover }: PhotoGalleryProps): Re
     </>
   );
 }
-
-const THUMBNAIL_GAP = 8;
 
 const styles = StyleSheet.create({
   cover: {

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import { usePhotoUrl } from '../../hooks/usePhotoUrl';
 import type { PhotoSize } from '../../utils/market/getPhotoUrl';
+import { Caption } from '../Caption';
 import { Column } from '../Column';
-import { Text } from '../Text';
 
 interface PhotoImageProps {
   photoId: string;
@@ -23,9 +23,7 @@ export function PhotoImage({ photoId, size, contentFit }: PhotoImageProps): Reac
     return (
       <Column fill gap={4} align="center" style={styles.failure}>
         <ImageOff size={20} color={colors.neutral} />
-        <Text preset="small" color="foregroundMuted" align="center">
-          Couldn't load
-        </Text>
+        <Caption align="center">Couldn't load</Caption>
       </Column>
     );
   }

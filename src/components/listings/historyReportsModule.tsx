@@ -1,17 +1,18 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
+import { Caption } from '../Caption';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
-import { Text } from '../Text';
-import { HistoryReportLinks } from './HistoryReportLinks';
+import { HISTORY_REPORT_CAUTION, HistoryReportLinks } from './HistoryReportLinks';
 import { HISTORY_DISCLAIMER } from './TitleCheckLinks';
 
 function HistoryReportsCard({ listings }: ModuleCardProps<'listings'>): ReactElement {
   return (
     <>
       <HistoryReportLinks reports={listings.historyReports} />
-      <Text preset="small" color="foregroundMuted">
-        {HISTORY_DISCLAIMER} Tap to see where you can.
-      </Text>
+      <Caption>
+        {listings.historyReports.length > 0 && `${HISTORY_REPORT_CAUTION} `}
+        {HISTORY_DISCLAIMER}
+      </Caption>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { usePriceVerdict } from '../../hooks/usePriceVerdict';
 import { useReportInput } from '../../hooks/useReportInput';
 import { formatCount, formatDollars, formatMiles } from '../../utils/format';
 import { getMarketValues } from '../../utils/market/marketValues';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { formatDollarTick, formatThousandsTick } from '../charts/formatTick';
 import { ScatterChart } from '../charts/ScatterChart';
@@ -46,10 +47,9 @@ export function PriceMileageCard({ vehicle, market }: ModuleCardProps<'market'>)
         formatX={formatThousandsTick}
         formatY={formatDollarTick}
       />
-      <Text preset="small" color="foregroundMuted">
-        {market.comparables.length > 0 && 'Each dot is a nearby listing. '}
-        The line is this car's estimated value, and the band is its likely range.
-      </Text>
+      <Caption>
+        {market.comparables.length > 0 && 'Dots are listings. '}The band is the likely range.
+      </Caption>
       {verdict && <PriceWarnings vin={vehicle.vin} verdict={verdict} />}
     </Card>
   );

@@ -2,12 +2,8 @@ import type { ReactElement } from 'react';
 import type { Market } from '../../services/api/generated/schema';
 import { formatDollars } from '../../utils/format';
 import { formatDollarRange, type MarketValues } from '../../utils/market/marketValues';
-import { Column } from '../Column';
-import { Figure } from '../Figure';
-import { Row } from '../Row';
+import { FigurePair } from '../FigurePair';
 import { StatStrip } from '../StatStrip';
-import { Text } from '../Text';
-import { EstimateNote } from './EstimateNote';
 
 interface ValueFiguresProps {
   market: Market;
@@ -19,18 +15,12 @@ export function ValueFigures({ market, values }: ValueFiguresProps): ReactElemen
   const isLocal = values.scope === 'local';
   return (
     <>
-      <Row wrap gap={4} justify="space-between">
-        <Figure
-          label={isLocal ? 'Dealer retail' : 'National retail'}
-          value={formatDollars(values.retail)}
-        />
-        <Column accessible gap={0} align="flex-end">
-          <Text preset="caption" color="foregroundMuted">
-            Likely range
-          </Text>
-          <Text preset="caption">{formatDollarRange(values.low, values.high)}</Text>
-        </Column>
-      </Row>
+      <FigurePair
+        label={isLocal ? 'Retail estimate' : 'National estimate'}
+        value={formatDollars(values.retail)}
+        sideLabel="Likely range"
+        sideValue={formatDollarRange(values.low, values.high)}
+      />
       <StatStrip
         stats={[
           { label: 'Trade-in', value: formatDollars(values.tradeIn) },
@@ -38,7 +28,6 @@ export function ValueFigures({ market, values }: ValueFiguresProps): ReactElemen
           { label: 'National', value: isLocal ? formatDollars(market.nationalValue) : null },
         ]}
       />
-      <EstimateNote market={market} />
     </>
   );
 }

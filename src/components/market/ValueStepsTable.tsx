@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatDollars, formatMiles, joinDetails } from '../../utils/format';
 import { formatDollarChange, getMarketValues } from '../../utils/market/marketValues';
+import { Caption } from '../Caption';
 import { Column } from '../Column';
 import { ListCard } from '../ListCard';
 import type { ModuleCardProps } from '../report/defineModule';
@@ -20,9 +21,7 @@ function StepRow({ title, detail, amount, isTotal }: StepRowProps): ReactElement
     <Row accessible style={styles.row}>
       <Column fill gap={0}>
         <Text preset="bodyBold">{title}</Text>
-        <Text preset="small" color="foregroundMuted">
-          {detail}
-        </Text>
+        <Caption>{detail}</Caption>
       </Column>
       <Text preset={isTotal ? 'numeric' : 'numericSmall'} color={isTotal ? 'accent' : 'foreground'}>
         {amount}
@@ -61,6 +60,13 @@ export function ValueStepsTable({ vehicle, market }: ModuleCardProps<'market'>):
         detail={joinDetails([formatMiles(market.mileage), market.isMileageAssumed && 'assumed'])}
         amount={formatDollarChange(steps.mileage)}
       />
+      {scope === 'local' && (
+        <StepRow
+          title="National retail"
+          detail="The sum of the above"
+          amount={formatDollars(market.nationalValue)}
+        />
+      )}
       {steps.localMarket !== null && location && (
         <StepRow
           title="Local market"

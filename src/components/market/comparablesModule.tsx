@@ -2,6 +2,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDollars, formatMiles } from '../../utils/format';
 import { describeSearchArea } from '../../utils/market/marketValues';
 import { Column } from '../Column';
@@ -18,8 +19,9 @@ const MAX_TILE_COUNT = 6;
 
 function ComparableTile({ comparable, vehicle }: ComparableProps): ReactElement {
   const { title, distance, image, openListing } = useComparableDisplay({ comparable, vehicle });
+  const isNarrow = useIsNarrow();
   return (
-    <Touchable role="link" onPress={openListing} style={styles.tile}>
+    <Touchable role="link" onPress={openListing} style={[styles.tile, isNarrow && styles.wideTile]}>
       <VehicleImage {...image} style={styles.image} />
       <Column gap={1} style={styles.details}>
         <Row wrap gap={2} justify="space-between">
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cardRaised,
     overflow: 'hidden',
   },
+  wideTile: { width: 218 },
   image: { height: 114 },
   details: { padding: 10 },
 });

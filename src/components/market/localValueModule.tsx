@@ -2,14 +2,16 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { getMarketValues } from '../../utils/market/marketValues';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
+import { AssumedMileagePill } from './AssumedMileagePill';
 import { SparseMarketNotice } from './SparseMarketNotice';
 import { ValueFigures } from './ValueFigures';
 
-export function LocalValueCard({ market }: ModuleCardProps<'market'>): ReactElement {
+function LocalValueCard({ market }: ModuleCardProps<'market'>): ReactElement {
   return (
     <>
       <SparseMarketNotice market={market} />
       <ValueFigures market={market} values={getMarketValues(market)} />
+      <AssumedMileagePill market={market} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { formatDollars, formatInteger, formatMiles, formatOptional } from '../..
 import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { StatStrip } from '../StatStrip';
-import { EstimateNote } from './EstimateNote';
+import { AssumedMileagePill } from './AssumedMileagePill';
 import { PriceRangeChart } from './PriceRangeChart';
 import { SparseMarketNotice } from './SparseMarketNotice';
 
@@ -14,8 +14,8 @@ export function MarketSummaryCard({ market }: ModuleCardProps<'market'>): ReactE
     return (
       <>
         <SparseMarketNotice market={market} />
-        <Figure label="National retail" value={formatDollars(market.nationalValue)} />
-        <EstimateNote market={market} />
+        <Figure label="National estimate" value={formatDollars(market.nationalValue)} />
+        <AssumedMileagePill market={market} />
       </>
     );
   }

@@ -7,19 +7,24 @@ import { getNationalValues } from '../../utils/market/marketValues';
 import { Pill } from '../Pill';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Row } from '../Row';
+import { AssumedMileagePill } from './AssumedMileagePill';
 import { ValueFigures } from './ValueFigures';
 
 function NationalValueCard({ market }: ModuleCardProps<'market'>): ReactElement {
   const { localMarket } = market.valueSteps;
+  const hasLocalDifference = localMarket !== null && localMarket !== 0;
   return (
     <>
       <ValueFigures market={market} values={getNationalValues(market)} />
-      {localMarket !== null && localMarket !== 0 && (
-        <Row>
-          <Pill
-            icon={localMarket < 0 ? TrendingDown : TrendingUp}
-            label={`${formatDollars(Math.abs(localMarket))} ${localMarket < 0 ? 'lower' : 'higher'} near you`}
-          />
+      {(hasLocalDifference || market.isMileageAssumed) && (
+        <Row wrap gap={6}>
+          <AssumedMileagePill market={market} />
+          {hasLocalDifference && (
+            <Pill
+              icon={localMarket < 0 ? TrendingDown : TrendingUp}
+              label={`${formatDollars(Math.abs(localMarket))} ${localMarket < 0 ? 'lower' : 'higher'} near you`}
+            />
+          )}
         </Row>
       )}
     </>

@@ -2,8 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { usePriceVerdict } from '../../hooks/usePriceVerdict';
 import { useReportInput } from '../../hooks/useReportInput';
-import { formatDollars, formatMiles } from '../../utils/format';
-import { describeSearchArea } from '../../utils/market/marketValues';
+import { formatCount, formatDollars, formatMiles } from '../../utils/format';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
@@ -48,20 +47,21 @@ function PriceCheckCard({ vehicle, market }: ModuleCardProps<'market'>): ReactEl
   if (!verdict) return <PricePrompt vehicle={vehicle} />;
 
   const { difference, scope, tone } = verdict;
+  const direction = difference < 0 ? 'under' : 'over';
   return (
     <>
       <Figure
+        label={
+          scope === 'local'
+            ? `Estimate from ${formatCount(market.compCount, 'listing')}`
+            : 'National estimate'
+        }
         value={formatDollars(Math.abs(difference))}
-        suffix={`${difference < 0 ? 'under' : 'over'} ${scope} retail`}
+        suffix={`${difference === 0 ? 'from' : direction} ${scope} retail`}
         color={tone}
       />
       <PriceGauge verdict={verdict} />
       <PriceWarnings vin={vehicle.vin} verdict={verdict} />
-      <Text preset="small" color="foregroundMuted">
-        {scope === 'local'
-          ? `An estimate, from ${describeSearchArea(market)}.`
-          : 'Not enough local data, so this is a national estimate.'}
-      </Text>
     </>
   );
 }

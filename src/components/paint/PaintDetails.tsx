@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
 import type { ModuleCardProps } from '../report/defineModule';
 import { DetailSection } from '../report/DetailSection';
@@ -14,6 +15,7 @@ export function PaintDetails({ vehicle }: ModuleCardProps): ReactElement {
           <SectionHeading title="Paint" />
           <Card>
             <PaintCard vehicle={vehicle} paint={paint} />
+            <Caption>Check the code on the door label before you buy paint.</Caption>
           </Card>
         </>
       )}

@@ -22,6 +22,11 @@ export function PaintCard(props: ModuleCardProps<'paint'>): ReactElement {
       <Row gap={14}>
         <PaintSwatch hex={color?.hex ?? null} size={60} />
         <Column accessible fill gap={2}>
+          {color && (
+            <Text preset="overline" color="foregroundMuted">
+              {chosenPaint ? 'Your choice' : 'As listed'}
+            </Text>
+          )}
           <Text preset="screenTitle">{color?.name ?? 'Color unknown'}</Text>
           <Text preset="caption" color="foregroundMuted">
             Code {color?.code ?? 'unknown'}
@@ -31,12 +36,7 @@ export function PaintCard(props: ModuleCardProps<'paint'>): ReactElement {
           <IconButton icon={Pencil} label="Change paint" onPress={() => setIsEditing(true)} />
         )}
       </Row>
-      {color ? (
-        <Text preset="small" color="foregroundMuted">
-          {chosenPaint ? 'Your choice.' : 'From a listing of this VIN.'} Check the code on the door
-          label before you buy paint.
-        </Text>
-      ) : (
+      {!color && (
         <Button
           isCompact
           variant="secondary"

@@ -21,7 +21,7 @@ export function ComplaintYearsChart({
       height={height}
       summary={`Complaints by model year. ${counts.join(', ')}.`}
       columns={modelYears.map(({ year, totalCount }) => ({
-        label: String(year),
+        label: `’${String(year).slice(2)}`,
         valueLabel: formatCompact(totalCount),
         segments: [{ value: totalCount, color: year === vehicleYear ? 'accent' : 'outlineStrong' }],
         isMuted: year !== vehicleYear,

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import type { Complaints } from '../../services/api/generated/schema';
 import { formatCount, formatInteger } from '../../utils/format';
 import { describeHarm, formatComplaintPeriod } from '../../utils/safety/complaints';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { BarRow } from '../charts/BarRow';
 import { Column } from '../Column';
+import { Note } from '../Note';
 import { SectionHeading } from '../SectionHeading';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
-import { ComplaintYearsChart } from './ComplaintYearsChart';
-import { NoComplaints } from './NoComplaints';
-import { Note } from '../Note';
 import { TruncatedList } from '../TruncatedList';
+import { ComplaintYearsChart } from './ComplaintYearsChart';
+import { NoComplaints } from './emptyStates';
 
 const INITIAL_GROUP_COUNT = 6;
 
@@ -57,11 +58,7 @@ export function ComplaintsDetail({ complaints, vehicleYear }: ComplaintsDetailPr
                     value={formatInteger(group.count)}
                     fraction={group.count / maxCount}
                   />
-                  {harm !== '' && (
-                    <Text preset="small" color="foregroundMuted">
-                      {harm}
-                    </Text>
-                  )}
+                  {harm !== '' && <Caption>{harm}</Caption>}
                 </Column>
               );
             })}

@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import type { SafetyRatings } from '../../services/api/generated/schema';
+import { selectVariant } from '../../utils/safety/overallStars';
+import { Caption } from '../Caption';
 import { Card } from '../Card';
 import { BarRow } from '../charts/BarRow';
 import { Divider } from '../Divider';
 import { SectionHeading } from '../SectionHeading';
-import { Text } from '../Text';
-import { NoCrashTests } from './NoCrashTests';
+import { NoCrashTests } from './emptyStates';
 import { StarRow } from './StarRow';
 
 interface CrashTestsDetailProps {
   safetyRatings: SafetyRatings;
-  variantIndex: number;
+  variantLabel: string | null;
 }
 
 export function CrashTestsDetail({
   safetyRatings,
-  variantIndex,
+  variantLabel,
 }: CrashTestsDetailProps): ReactElement {
-  const variant = safetyRatings.variants[variantIndex];
+  const variant = selectVariant(safetyRatings, variantLabel);
   const { crashTests, rolloverRiskPct } = variant ?? safetyRatings;
   return (
     <>
@@ -35,9 +36,9 @@ export function CrashTestsDetail({
               value={`${rolloverRiskPct.toFixed(1)}%`}
               fraction={rolloverRiskPct / 100}
             />
-            <Text preset="small" color="foregroundMuted">
+            <Caption>
               The chance of rolling over in a single-vehicle crash. Lower is better.
-            </Text>
+            </Caption>
           </>
         )}
       </Card>

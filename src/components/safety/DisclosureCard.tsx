@@ -9,13 +9,19 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 interface DisclosureCardProps {
+  overline?: string;
   title: string;
   caption: string;
   children: (isExpanded: boolean) => ReactNode;
 }
 
 /** A card that a tap expands. Screen readers get the title as the button and the body as text. */
-export function DisclosureCard({ title, caption, children }: DisclosureCardProps): ReactElement {
+export function DisclosureCard({
+  overline,
+  title,
+  caption,
+  children,
+}: DisclosureCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
@@ -27,6 +33,11 @@ export function DisclosureCard({ title, caption, children }: DisclosureCardProps
           style={styles.header}
         >
           <Column fill gap={2}>
+            {overline !== undefined && (
+              <Text preset="overline" color="foregroundMuted">
+                {overline}
+              </Text>
+            )}
             <Text preset="cardTitle">{title}</Text>
             <Text preset="caption" color="foregroundMuted">
               {caption}

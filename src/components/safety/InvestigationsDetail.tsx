@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import type { Investigations } from '../../services/api/generated/schema';
 import { formatCount } from '../../utils/format';
 import { Card } from '../Card';
-import { SectionHeading } from '../SectionHeading';
-import { InvestigationCard } from './InvestigationCard';
-import { NoInvestigations } from './NoInvestigations';
 import { Note } from '../Note';
+import { SectionHeading } from '../SectionHeading';
 import { TruncatedList } from '../TruncatedList';
+import { NoInvestigations } from './emptyStates';
+import { InvestigationCard } from './InvestigationCard';
 
 const INITIAL_INVESTIGATION_COUNT = 3;
 

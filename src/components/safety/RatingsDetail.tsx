@@ -1,40 +1,42 @@
 import type { ReactElement } from 'react';
 import type { SafetyRatings } from '../../services/api/generated/schema';
+import { selectVariant } from '../../utils/safety/overallStars';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
+import { ChoiceChip } from '../ChoiceChip';
 import { Column } from '../Column';
 import { Divider } from '../Divider';
-import { ChoiceChip } from '../ChoiceChip';
 import { Note } from '../Note';
 import { OverallRating } from './OverallRating';
 import { StarRow } from './StarRow';
 
 interface RatingsDetailProps {
   safetyRatings: SafetyRatings;
-  /** The index in `safetyRatings.variants` to show. Ignored when there are none. */
-  variantIndex: number;
-  onSelectVariant: (index: number) => void;
+  /** Null until the user has chosen a variant. */
+  variantLabel: string | null;
+  onSelectVariant: (label: string) => void;
 }
 
 export function RatingsDetail({
   safetyRatings,
-  variantIndex,
+  variantLabel,
   onSelectVariant,
 }: RatingsDetailProps): ReactElement {
   const { variants, isPre2011 } = safetyRatings;
-  const rating = variants[variantIndex] ?? safetyRatings;
+  const variant = selectVariant(safetyRatings, variantLabel);
+  const rating = variant ?? safetyRatings;
   return (
     <>
       {variants.length > 0 && (
         <Column gap={2}>
           <Note>This VIN fits {variants.length} versions. Choose the one you're looking at.</Note>
           <ChipGroup role="radiogroup">
-            {variants.map(({ label }, index) => (
+            {variants.map(({ label }) => (
               <ChoiceChip
                 key={label}
                 label={label}
-                isSelected={index === variantIndex}
-                onPress={() => onSelectVariant(index)}
+                isSelected={label === variant?.label}
+                onPress={() => onSelectVariant(label)}
               />
             ))}
           </ChipGroup>

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../constants/theme';
 import type { Recall } from '../../services/api/generated/schema';
 import { formatDate, formatOptional, joinDetails } from '../../utils/format';
+import { ADVISORY_COPY } from '../../utils/safety/advisoryCopy';
 import { formatCampaignNumber, hasAdvisory, listAdvisories } from '../../utils/safety/recalls';
 import { Column } from '../Column';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { ADVISORY_COPY } from '../../utils/safety/advisoryCopy';
 import { DisclosureCard } from './DisclosureCard';
 
 interface RecallCardProps {
@@ -18,7 +18,8 @@ interface RecallCardProps {
 }
 
 export function RecallCard({ recall, isCompact }: RecallCardProps): ReactElement {
-  const { summary, consequence, remedy } = recall;
+  const { component, summary, consequence, remedy } = recall;
+  const title = recall.componentDetail ?? component;
   const previewText = consequence ?? summary;
   const paragraphs = [
     { heading: 'The problem', text: summary },
@@ -27,7 +28,8 @@ export function RecallCard({ recall, isCompact }: RecallCardProps): ReactElement
 
   return (
     <DisclosureCard
-      title={joinDetails([recall.component, recall.componentDetail])}
+      overline={title === component ? undefined : component}
+      title={title}
       caption={joinDetails([
         formatCampaignNumber(recall.campaignNumber),
         formatOptional(recall.reportDate, formatDate),

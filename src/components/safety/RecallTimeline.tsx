@@ -4,6 +4,7 @@ import { colors, radii } from '../../constants/theme';
 import type { Recall } from '../../services/api/generated/schema';
 import { formatDate, joinDetails } from '../../utils/format';
 import { hasAdvisory } from '../../utils/safety/recalls';
+import { Caption } from '../Caption';
 import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -25,20 +26,20 @@ export function RecallTimeline({ recalls }: RecallTimelineProps): ReactElement {
             />
           </View>
           <Column fill gap={0} style={styles.component}>
-            <Text preset="bodyBold">
-              {joinDetails([recall.component, hasAdvisory(recall) && 'urgent'])}
-            </Text>
-            {recall.componentDetail !== null && (
-              <Text preset="small" color="foregroundMuted" numberOfLines={1}>
-                {recall.componentDetail}
+            <Row wrap rowGap={0} justify="space-between">
+              <Text preset="bodyBold">
+                {joinDetails([recall.component, hasAdvisory(recall) && 'urgent'])}
               </Text>
+              {recall.reportDate !== null && (
+                <Text preset="caption" color="foregroundMuted">
+                  {formatDate(recall.reportDate, 'monthAndYear')}
+                </Text>
+              )}
+            </Row>
+            {recall.componentDetail !== null && recall.componentDetail !== recall.component && (
+              <Caption>{recall.componentDetail}</Caption>
             )}
           </Column>
-          {recall.reportDate !== null && (
-            <Text preset="caption" color="foregroundMuted">
-              {formatDate(recall.reportDate, 'monthAndYear')}
-            </Text>
-          )}
         </Row>
       ))}
     </View>

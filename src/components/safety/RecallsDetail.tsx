@@ -3,14 +3,14 @@ import type { Recall } from '../../services/api/generated/schema';
 import { formatCount, joinDetails } from '../../utils/format';
 import { countByComponent, sortByUrgency } from '../../utils/safety/recalls';
 import { Card } from '../Card';
-import { HorizontalScroll } from '../HorizontalScroll';
-import { SectionHeading } from '../SectionHeading';
 import { ChoiceChip } from '../ChoiceChip';
-import { NoRecalls } from './NoRecalls';
+import { HorizontalScroll } from '../HorizontalScroll';
 import { Note } from '../Note';
+import { SectionHeading } from '../SectionHeading';
+import { TruncatedList } from '../TruncatedList';
+import { NoRecalls } from './emptyStates';
 import { RecallCard } from './RecallCard';
 import { RecallCheckButton } from './RecallCheckButton';
-import { TruncatedList } from '../TruncatedList';
 
 const INITIAL_RECALL_COUNT = 3;
 

@@ -7,7 +7,7 @@ import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Text } from '../Text';
 import { ComplaintYearsChart } from './ComplaintYearsChart';
-import { NoComplaints } from './NoComplaints';
+import { NoComplaints } from './emptyStates';
 
 function ComplaintsCard({ vehicle, complaints }: ModuleCardProps<'complaints'>): ReactElement {
   const { totalCount, groups, modelYears } = complaints;

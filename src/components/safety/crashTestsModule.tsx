@@ -1,8 +1,9 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactElement } from 'react';
+import { Caption } from '../Caption';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Text } from '../Text';
-import { NoCrashTests } from './NoCrashTests';
+import { NoCrashTests } from './emptyStates';
 import { SeatDiagram } from './SeatDiagram';
 
 function CrashTestsCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): ReactElement {
@@ -12,13 +13,13 @@ function CrashTestsCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): Re
 
   return (
     <>
-      <SeatDiagram crashTests={crashTests} />
-      <Text preset="small" color="foregroundMuted">
+      <Text preset="overline" color="foregroundMuted">
         {variants.length > 0
-          ? "Each seat's lowest score among the tested versions that fit this VIN."
-          : "Each seat's lowest score in NHTSA's crash tests."}
-        {safetyRatings.isPre2011 && ' Tests before 2011 were easier.'}
+          ? `Lowest scores of ${variants.length} versions`
+          : 'Lowest score for each seat'}
       </Text>
+      <SeatDiagram crashTests={crashTests} />
+      {safetyRatings.isPre2011 && <Caption>Tests before 2011 were easier.</Caption>}
     </>
   );
 }

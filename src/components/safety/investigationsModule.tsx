@@ -4,7 +4,7 @@ import { getInvestigationOutcome, INVESTIGATION_OUTCOMES } from '../../utils/saf
 import { DonutChart } from '../charts/DonutChart';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Text } from '../Text';
-import { NoInvestigations } from './NoInvestigations';
+import { NoInvestigations } from './emptyStates';
 
 function InvestigationsCard({
   investigations: { investigations, onFileCount },

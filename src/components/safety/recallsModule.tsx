@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { hasAdvisory } from '../../utils/safety/recalls';
+import { Caption } from '../Caption';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
-import { Text } from '../Text';
-import { NoRecalls } from './NoRecalls';
+import { NoRecalls } from './emptyStates';
 import { RecallTimeline } from './RecallTimeline';
 
 const MAX_TIMELINE_LENGTH = 3;
@@ -22,10 +22,10 @@ function RecallsCard({ recalls: { recalls } }: ModuleCardProps<'recalls'>): Reac
         color={recalls.some(hasAdvisory) ? 'error' : 'warning'}
       />
       <RecallTimeline recalls={recalls.slice(0, MAX_TIMELINE_LENGTH)} />
-      <Text preset="small" color="foregroundMuted">
+      <Caption>
         {earlierCount > 0 && `And ${earlierCount} earlier. `}This vehicle may be unaffected or
         already repaired.
-      </Text>
+      </Caption>
     </Column>
   );
 }

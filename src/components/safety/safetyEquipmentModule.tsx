@@ -22,7 +22,6 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
 
   const standardFeatures = safetyFeatures.filter(feature => feature.availability === 'standard');
   const optionalCount = safetyFeatures.length - standardFeatures.length;
-  const unlistedCount = standardFeatures.length - MAX_LISTED_COUNT;
   return (
     <>
       {standardFeatures.length > 0 && (
@@ -30,7 +29,9 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
           <Figure
             value={String(standardFeatures.length)}
             suffix={
-              standardFeatures.length === 1 ? 'standard feature listed' : 'standard features listed'
+              standardFeatures.length > MAX_LISTED_COUNT
+                ? 'standard features, such as'
+                : 'listed as standard'
             }
           />
           <Column gap={6}>
@@ -42,11 +43,6 @@ function SafetyEquipmentCard({ vehicle }: ModuleCardProps): ReactElement {
                 </Text>
               </Row>
             ))}
-            {unlistedCount > 0 && (
-              <Text preset="small" color="foregroundMuted">
-                And {unlistedCount} more.
-              </Text>
-            )}
           </Column>
         </>
       )}

@@ -1,9 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { formatOptional } from '../../utils/format';
+import { getOverallStars } from '../../utils/safety/overallStars';
+import { Caption } from '../Caption';
+import { Figure } from '../Figure';
 import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { StatStrip } from '../StatStrip';
-import { Text } from '../Text';
 import { OverallRating } from './OverallRating';
 import { StarRow } from './StarRow';
 
@@ -13,13 +15,20 @@ function formatStars(stars: number): string {
 
 function SafetyCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): ReactElement {
   const { overall, frontal, side, rollover, isPre2011, variants } = safetyRatings;
-  const hasVaryingOverall = variants.some(variant => variant.overall !== overall);
+  const variantStars = overall === null ? getOverallStars(safetyRatings) : null;
   return (
     <>
-      {hasVaryingOverall ? (
-        variants.map(variant => (
-          <StarRow key={variant.label} label={variant.label} stars={variant.overall} />
-        ))
+      {variantStars ? (
+        <>
+          <Figure
+            label={variantStars.hasUnratedVariant ? 'Overall, where rated' : 'Overall, by version'}
+            value={variantStars.text}
+            suffix="out of 5"
+          />
+          {variants.map(variant => (
+            <StarRow key={variant.label} label={variant.label} stars={variant.overall} />
+          ))}
+        </>
       ) : (
         <OverallRating stars={overall} isPre2011={isPre2011} />
       )}
@@ -30,10 +39,10 @@ function SafetyCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): ReactE
           { label: 'Rollover', value: formatOptional(rollover, formatStars) },
         ]}
       />
-      {variants.length > 0 && (
-        <Text preset="small" color="foregroundMuted">
+      {variants.length > 0 && !variantStars && (
+        <Caption>
           This VIN fits {variants.length} versions, and some of their ratings differ.
-        </Text>
+        </Caption>
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { formatCompact, formatInteger } from '../format';
-import { formatEpaRange, getEpaRange, UNIT_LABELS } from '../fuelEconomy';
+import { formatEpaRange, getEpaRange, isPlugInHybrid, UNIT_LABELS } from '../fuelEconomy';
 import { formatDuration } from '../ownership/formatOwnership';
 import { DEFAULT_MILES_PER_YEAR } from '../ownership/projection';
 import { isCoverageEstimated } from '../ownership/warranty';
@@ -11,8 +11,7 @@ import { type ComparisonCell, createExactRange } from './ranking';
 export function getFuelEconomyCell({ fuelEconomy }: ComparedVehicle): ComparisonCell | null {
   if (!fuelEconomy) return null;
   const { candidates, configuration } = fuelEconomy;
-  const isPlugInHybrid = configuration.unit === 'mpg' && configuration.electric !== null;
-  const unitLabel = `${UNIT_LABELS[configuration.unit]}${isPlugInHybrid ? ' on gas' : ''}`;
+  const unitLabel = `${UNIT_LABELS[configuration.unit]}${isPlugInHybrid(configuration) ? ' on gas' : ''}`;
   return {
     text: formatEpaRange(candidates, ({ mpgCombined }) => mpgCombined),
     note: unitLabel,

@@ -1,4 +1,4 @@
-import type { SafetyRatings } from '../../services/api/generated/schema';
+import type { RatedVariant, SafetyRatings } from '../../services/api/generated/schema';
 
 export interface OverallStars {
   /** "5" or "4–5" */
@@ -16,4 +16,16 @@ export function getOverallStars({ overall, variants }: SafetyRatings): OverallSt
 
   const range: OverallStars['range'] = [Math.min(...knownRatings), Math.max(...knownRatings)];
   return { text: [...new Set(range)].join('–'), range, hasUnratedVariant: ratings.includes(null) };
+}
+
+/** Returns the variant named `chosenLabel`, or else the first with an overall rating, or the first. */
+export function selectVariant(
+  { variants }: SafetyRatings,
+  chosenLabel: string | null,
+): RatedVariant | undefined {
+  return (
+    variants.find(({ label }) => label === chosenLabel) ??
+    variants.find(({ overall }) => overall !== null) ??
+    variants[0]
+  );
 }

@@ -1,10 +1,11 @@
+import Fuel from 'lucide-react-native/icons/fuel';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFuelEconomy } from '../../hooks/useFuelEconomy';
-import { formatEpaRange, UNIT_LABELS } from '../../utils/fuelEconomy';
+import { formatEpaRange, isPlugInHybrid, UNIT_LABELS } from '../../utils/fuelEconomy';
 import { BarRow } from '../charts/BarRow';
 import { Column } from '../Column';
-import type { ModuleCardProps } from '../report/defineModule';
+import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { Row } from '../Row';
 import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
@@ -17,13 +18,12 @@ const DRIVING_CYCLES = [
   { label: 'Highway', field: 'mpgHighway' },
 ] as const;
 
-export function FuelEconomySummary({ vehicle }: ModuleCardProps): ReactElement | null {
+export function FuelEconomyCard({ vehicle }: ModuleCardProps): ReactElement | null {
   const fuelEconomy = useFuelEconomy(vehicle.vin);
   if (!fuelEconomy) return null;
 
   const { configuration, candidates } = fuelEconomy;
   const { unit } = configuration;
-  const isPlugInHybrid = unit === 'mpg' && configuration.electric !== null;
   const mpge = formatEpaRange(candidates, ({ electric }) => electric?.mpgeCombined);
   const rangeMiles = formatEpaRange(candidates, ({ electric }) => electric?.rangeMiles);
   const chargeHours = formatEpaRange(candidates, ({ electric }) => electric?.chargeHours, 1);
@@ -35,7 +35,7 @@ export function FuelEconomySummary({ vehicle }: ModuleCardProps): ReactElement |
             {formatEpaRange(candidates, ({ mpgCombined }) => mpgCombined)}
           </Text>
           <Text preset="overline" color="foregroundMuted">
-            {UNIT_LABELS[unit]} {isPlugInHybrid ? 'on gas' : 'combined'}
+            {UNIT_LABELS[unit]} {isPlugInHybrid(configuration) ? 'on gas' : 'combined'}
           </Text>
         </Column>
         <Column fill gap={8} style={styles.bars}>
@@ -51,7 +51,7 @@ export function FuelEconomySummary({ vehicle }: ModuleCardProps): ReactElement |
       </Row>
       <StatStrip
         stats={[
-          { label: 'Electric MPGe', value: isPlugInHybrid ? mpge : null },
+          { label: 'Electric MPGe', value: isPlugInHybrid(configuration) ? mpge : null },
           { label: 'Electric range', value: rangeMiles && `${rangeMiles} mi` },
           { label: '240 V charge', value: chargeHours && `${chargeHours} hr` },
         ]}
@@ -63,4 +63,12 @@ export function FuelEconomySummary({ vehicle }: ModuleCardProps): ReactElement |
 
 const styles = StyleSheet.create({
   bars: { minWidth: 125 },
+});
+
+export const fuelEconomyModule = defineModule({
+  title: 'Fuel economy',
+  icon: Fuel,
+  sections: ['fuelEconomy'],
+  Card: FuelEconomyCard,
+  detailRoute: 'Decode',
 });

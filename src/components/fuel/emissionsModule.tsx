@@ -1,13 +1,14 @@
+import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactElement } from 'react';
 import { useFuelEconomy } from '../../hooks/useFuelEconomy';
 import { formatEpaRange } from '../../utils/fuelEconomy';
+import { Caption } from '../Caption';
 import { Figure } from '../Figure';
-import type { ModuleCardProps } from '../report/defineModule';
+import { defineModule, type ModuleCardProps } from '../report/defineModule';
 import { SectionPlaceholder } from '../report/SectionPlaceholder';
-import { Text } from '../Text';
 import { GreenhouseGasScale } from './GreenhouseGasScale';
 
-export function EmissionsSummary({ vehicle }: ModuleCardProps): ReactElement | null {
+export function EmissionsCard({ vehicle }: ModuleCardProps): ReactElement | null {
   const fuelEconomy = useFuelEconomy(vehicle.vin);
   if (!fuelEconomy) return null;
 
@@ -20,12 +21,19 @@ export function EmissionsSummary({ vehicle }: ModuleCardProps): ReactElement | n
 
   return (
     <>
-      <Figure value={co2Grams} suffix="grams of CO₂ a mile" />
+      <Figure label="Tailpipe only" value={co2Grams} suffix="grams of CO₂ a mile" />
       <GreenhouseGasScale candidates={candidates} />
-      <Text preset="small" color="foregroundMuted">
-        Tailpipe only. Producing the{' '}
-        {configuration.fuelGrade === 'electricity' ? 'electricity' : 'fuel'} isn't counted.
-      </Text>
+      {configuration.electric !== null && (
+        <Caption>Producing the electricity isn't counted.</Caption>
+      )}
     </>
   );
 }
+
+export const emissionsModule = defineModule({
+  title: 'Emissions',
+  icon: Leaf,
+  sections: ['fuelEconomy'],
+  Card: EmissionsCard,
+  detailRoute: 'Decode',
+});
