@@ -11,6 +11,8 @@ export interface DevSettings extends BillingSettings {
   identityOutcome: 'succeed' | 'cancel' | 'fail';
   /** The address that the Apple and Google buttons sign in with. */
   identityEmail: string;
+  /** The emailed link of the last sign-in, which the mail notice no longer offers. */
+  usedMailLink: string | null;
   /** The fault that the panel last set on the dev server. */
   sectionFault: { section: string; mode: 'none' | 'failing' | 'slow' };
 }
@@ -21,6 +23,7 @@ const DEFAULT_SETTINGS: DevSettings = {
   isCameraFailing: false,
   identityOutcome: 'succeed',
   identityEmail: 'buyer@example.com',
+  usedMailLink: null,
   sectionFault: { section: 'recalls', mode: 'none' },
   sandboxStore: 'appStore',
   storeStatus: 'available',

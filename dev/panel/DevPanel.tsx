@@ -40,8 +40,8 @@ export function DevPanel({ services }: DevPanelProps): ReactElement {
         {isOpen && (
           <Sheet title="Dev panel" onClose={() => setIsOpen(false)}>
             <SampleVins onChosen={() => setIsOpen(false)} />
-            <DeviceSwitches />
             <AccountSwitches services={services} />
+            <DeviceSwitches />
             <SourceList />
           </Sheet>
         )}

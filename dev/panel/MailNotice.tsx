@@ -1,14 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Button } from '../../src/components/Button';
 import { Card } from '../../src/components/Card';
 import { IconLabel } from '../../src/components/IconLabel';
 import { colors } from '../../src/constants/theme';
 import type { DevServices } from '../createFakeServices';
 import { devApi, type DevStatus } from '../devApi';
+import { devSettings } from '../devSettings';
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -19,17 +21,23 @@ interface MailNoticeProps {
 /** Shows the dev mailbox's latest email while nobody is signed in. */
 export function MailNotice({ services }: MailNoticeProps): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const [openedLink, setOpenedLink] = useState('');
+  const usedMailLink = useStore(devSettings, settings => settings.usedMailLink);
+  const { data: isSignedIn } = useQuery({
+    queryKey: ['isSignedIn'],
+    queryFn: async () => (await services.secureStorage.readSession()) !== null,
+    refetchInterval: POLL_INTERVAL_MS,
+  });
   const { data: email } = useQuery({
     queryKey: ['latestEmail'],
-    queryFn: async () =>
-      (await services.secureStorage.readSession())
-        ? null
-        : (await devApi.get<DevStatus>('/status')).data.latestEmail,
+    queryFn: async () => (await devApi.get<DevStatus>('/status')).data.latestEmail,
+    enabled: isSignedIn === false,
     refetchInterval: POLL_INTERVAL_MS,
   });
   const link = email?.link;
-  if (!link || link === openedLink) return null;
+  useEffect(() => {
+    if (isSignedIn && link) devSettings.setState({ usedMailLink: link });
+  }, [isSignedIn, link]);
+  if (isSignedIn || !link || link === usedMailLink) return null;
 
   return (
     <Card testID="dev-overlay" style={[styles.notice, { top: insets.top + 6 }]}>
@@ -43,7 +51,7 @@ export function MailNotice({ services }: MailNoticeProps): ReactElement | null {
             variant="plain"
             label="Open link"
             onPress={() => {
-              setOpenedLink(link);
+              devSettings.setState({ usedMailLink: link });
               services.links.receiveUrl(link);
             }}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Chip } from '../../src/components/Chip';
 import { ChipGroup } from '../../src/components/ChipGroup';
+import { ChoiceChip } from '../../src/components/ChoiceChip';
 import { Column } from '../../src/components/Column';
 import { Text } from '../../src/components/Text';
 
@@ -36,10 +36,10 @@ export function ChoiceGroup<Option extends string>({
   return (
     <PanelGroup title={title}>
       {options.map(option => (
-        <Chip
+        <ChoiceChip
           key={option}
           label={option}
-          tone={option === value ? 'chartViolet' : undefined}
+          isSelected={option === value}
           onPress={() => onChange(option)}
         />
       ))}
