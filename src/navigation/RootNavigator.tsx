@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { BackgroundSync } from '../components/saved/BackgroundSync';
 import { useSession } from '../context/SessionContext';
 import { useMagicLinkVerification } from '../hooks/useMagicLink';
@@ -23,6 +24,10 @@ function SignedInNavigator(): ReactElement {
   );
 }
 
+function SignedInFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return <LaunchScreen error={error} onRetry={resetErrorBoundary} />;
+}
+
 /** Chooses between sign-in, onboarding and the signed-in app. */
 export function RootNavigator(): ReactElement {
   const { account } = useSession();
@@ -32,7 +37,9 @@ export function RootNavigator(): ReactElement {
   if (!account) return <SignInScreen verification={verification} />;
   return (
     <QueryClientProvider key={account.userId} client={account.queryClient}>
-      <SignedInNavigator />
+      <ErrorBoundary FallbackComponent={SignedInFallback}>
+        <SignedInNavigator />
+      </ErrorBoundary>
     </QueryClientProvider>
   );
 }

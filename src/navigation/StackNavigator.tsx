@@ -16,6 +16,7 @@ import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyScreen } from '../screens/SafetyScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { StickerScreen } from '../screens/StickerScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 import { navigationRef } from './submitVinOnHome';
 import { TabNavigator } from './TabNavigator';
@@ -31,7 +32,7 @@ export function StackNavigator(): ReactElement {
   usePurchaseReconciliation();
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="Scanner"

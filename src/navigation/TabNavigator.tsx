@@ -8,6 +8,7 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { Dock } from './Dock';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -15,7 +16,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   const updatedReportCount = useUpdatedReportCount();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <Dock {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      tabBar={props => <Dock {...props} />}
+    >
       <Tab.Screen
         name="Home"
         component={HomeScreen}

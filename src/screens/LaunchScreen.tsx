@@ -8,17 +8,17 @@ import { Screen } from '../components/Screen';
 import { spacing } from '../constants/theme';
 
 interface LaunchScreenProps {
-  error: Error | null;
+  error: unknown;
   onRetry: () => void;
 }
 
-/** Shown until the profile has loaded from the cache or the server. */
+/** Shown until the profile has loaded from the cache or the server, and after a render error. */
 export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElement {
   return (
     <Screen>
       <Column fill align={error ? 'stretch' : 'center'} style={styles.content}>
         {error ? <ErrorState error={error} onRetry={onRetry} /> : <Logo size={88} />}
-        {error && <SignOutButton variant="plain" />}
+        {Boolean(error) && <SignOutButton variant="plain" />}
       </Column>
     </Screen>
   );

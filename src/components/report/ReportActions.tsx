@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useVehicle } from '../../hooks/useReportHeader';
 import { Row } from '../Row';
 import { SaveButton } from '../saved/SaveButton';
@@ -12,7 +13,7 @@ export function ReportActions({ vin }: ReportActionsProps): ReactElement {
   const vehicle = useVehicle(vin).data;
   return (
     <Row gap={6}>
-      {vehicle && <ShareButton vehicle={vehicle} />}
+      <ErrorBoundary fallback={null}>{vehicle && <ShareButton vehicle={vehicle} />}</ErrorBoundary>
       <SaveButton vin={vin} />
     </Row>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { useCachedSectionData } from '../../hooks/useCachedSectionData';
 import { useCurrentValuation } from '../../hooks/useCurrentValuation';
@@ -26,8 +27,7 @@ interface ReportRowProps extends Omit<VehicleRowProps, 'image' | 'captions' | 'c
   date: string;
 }
 
-/** A recent or saved report in a list. It shows what is cached and requests no section. */
-export function ReportRow({ vin, date, ...rowProps }: ReportRowProps): ReactElement {
+function SummaryRow({ vin, date, ...rowProps }: ReportRowProps): ReactElement {
   const vehicle = useVehicle(vin).data;
   const [mileage] = useReportInput(vin, 'mileage');
   const valuation = useCurrentValuation(vin);
@@ -65,6 +65,17 @@ export function ReportRow({ vin, date, ...rowProps }: ReportRowProps): ReactElem
         )}
       </Row>
     </VehicleRow>
+  );
+}
+
+/** A recent or saved report in a list. It shows what is cached and requests no section. */
+export function ReportRow({ vin, date, ...rowProps }: ReportRowProps): ReactElement {
+  return (
+    <ErrorBoundary
+      fallback={<VehicleRow image={{ bodyType: null }} captions={[vin]} {...rowProps} />}
+    >
+      <SummaryRow vin={vin} date={date} {...rowProps} />
+    </ErrorBoundary>
   );
 }
 

@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useVehicleImage } from '../../hooks/useVehicleImage';
 import type { Vehicle } from '../../services/api/generated/schema';
 import { joinDetails } from '../../utils/format';
@@ -18,6 +20,7 @@ interface VehicleCardProps {
 /** The picture and name at the top of the Report. */
 export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
   const image = useVehicleImage(vehicle.vin, 'full');
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.card}>
       <View>
@@ -40,7 +43,15 @@ export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
         <Text preset="caption" color="foregroundMuted">
           {joinDetails([vehicle.engine, vehicle.drivetrain, vehicle.bodyStyle])}
         </Text>
-        <HighlightChips vin={vehicle.vin} />
+        {/* A wider screen has room for the VIN in its header. */}
+        {isNarrow && (
+          <Text selectable preset="caption" color="foregroundMuted">
+            {vehicle.vin}
+          </Text>
+        )}
+        <ErrorBoundary fallback={null}>
+          <HighlightChips vin={vehicle.vin} />
+        </ErrorBoundary>
       </Column>
     </View>
   );
@@ -48,9 +59,9 @@ export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, borderRadius: radii.header, overflow: 'hidden' },
-  illustration: { aspectRatio: 2.05 },
-  photo: { aspectRatio: 1.5 },
+  illustration: { aspectRatio: 2.1 },
+  photo: { aspectRatio: 1.85 },
   fade: { position: 'absolute', left: 0, right: 0, bottom: -1, height: '34%' },
-  content: { marginTop: -20, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  content: { marginTop: -22, paddingHorizontal: spacing.card, paddingBottom: spacing.card },
   name: { fontSize: 26, lineHeight: 32 },
 });
