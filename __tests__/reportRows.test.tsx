@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { STUB_PROFILE, STUB_RECENT_SEARCH } from '../dev/stubApi/fixtures';
 import { STUB_DEALER_LISTING, STUB_LISTINGS } from '../dev/stubApi/listings';
+import { failWith } from '../dev/stubApi/routes';
 import { STUB_SAVED_REPORT } from '../dev/stubApi/savedRoutes';
 import { SECTION_NAMES } from '../src/components/report/moduleRegistry';
 import {
@@ -55,9 +56,19 @@ test('a row shows the stored value and highlight without a section request', asy
   expect(countSectionRequests()).toBe(SECTION_NAMES.length);
 });
 
+test('a recent row loads the value and highlight that are not cached', async () => {
+  await renderHome();
+
+  expect(await screen.findByText('$21,450')).toBeOnTheScreen();
+  expect(await screen.findByText('2 recalls')).toBeOnTheScreen();
+});
+
 test('a row hides a value that was computed for another ZIP', async () => {
   await cacheReport();
-  stubApi.setRoutes({ 'get /profile': () => ({ ...STUB_PROFILE, zip: '94103' }) });
+  stubApi.setRoutes({
+    'get /profile': () => ({ ...STUB_PROFILE, zip: '94103' }),
+    'get /report/{vin}/market': failWith(503, 'sectionFailed'),
+  });
 
   await restartApp();
 

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useDeleteRecentSearch } from '../../hooks/useRecentSearches';
 import { useVehicle } from '../../hooks/useReportHeader';
+import { useSavedReports } from '../../hooks/useSavedReports';
+import { useSectionQueries } from '../../hooks/useSectionQueries';
 import { useSearchRequest, useVinSearch } from '../../hooks/useVinSearch';
 import { hasErrorStatus } from '../../services/api/ApiError';
 import { describeError } from '../../services/api/describeError';
@@ -11,6 +13,9 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { DeletableRow } from '../DeletableRow';
 import { ReportRow } from '../report/ReportRow';
 import { showToast } from '../toast';
+
+/** What a row's value and highlight need. Only saved reports download in the background. */
+const ROW_SECTIONS = ['market', 'recalls'] as const;
 
 interface RecentSearchRowProps {
   recentSearch: RecentSearch;
@@ -26,6 +31,8 @@ export function RecentSearchRow({ recentSearch }: RecentSearchRowProps): ReactEl
   const deleteRecentSearch = useDeleteRecentSearch();
   const chargedSearch = useVinSearch();
   const [openSheet, setOpenSheet] = useState<'search' | 'delete' | null>(null);
+  const isUnsaved = useSavedReports().data?.every(report => report.vin !== vin);
+  useSectionQueries(vin, isFreeToOpen && isUnsaved ? ROW_SECTIONS : []);
 
   function openReport(): void {
     if (isOnline && !isFreeToOpen) return setOpenSheet('search');
