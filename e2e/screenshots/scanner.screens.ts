@@ -2,12 +2,15 @@ import { expect, test } from '../support/test';
 import { captureScreen } from './capture';
 
 test('Scanner', async ({ app, page }) => {
+  await page.clock.install();
   await app.signIn();
-  // With the time fixed, a VIN that fails its check digit is never confirmed.
-  await page.clock.setFixedTime(Date.now());
   await app.getButton('Scan').click();
-  await app.getButton('Bad check digit').click();
+  await expect(app.getButton('Door label')).toBeVisible();
+  // With the clock paused, the camera reports no frame and the label stays on screen.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await app.getButton('Door label').click();
   await expect(page.locator('img[src^="blob:"]')).toBeAttached();
+  await page.clock.runFor(100);
   await captureScreen(page, 'scanner');
 
   await app.getButton('Turn flashlight on').click();
@@ -15,6 +18,7 @@ test('Scanner', async ({ app, page }) => {
   await captureScreen(page, 'scanner-torch-zoom');
 
   await app.setDevSettings({ isCameraFailing: true });
+  await page.clock.resume();
   await captureScreen(page, 'scanner-error');
 
   for (const cameraAccess of ['undetermined', 'denied', 'blocked', 'unavailable'] as const) {

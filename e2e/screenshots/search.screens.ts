@@ -39,7 +39,10 @@ test('Home, Report and Decode', async ({ app, page }) => {
   await app.getField('Asking price').fill('20400');
   await captureScreen(page, 'report-price-sheet');
   await app.getButton('Done').click();
+  await page.getByTestId('report').evaluate(list => (list.scrollTop = 0));
   await captureScreen(page, 'report');
+  await app.scrollToCard('localValue');
+  await captureScreen(page, 'report-scrolled');
   await captureFullScreen(page, 'report-full');
 
   await app.getButton('Open Decode').click();
@@ -48,4 +51,12 @@ test('Home, Report and Decode', async ({ app, page }) => {
 
   await app.restart();
   await captureScreen(page, 'home');
+  await captureFullScreen(page, 'home-full');
+});
+
+test('dev panel', async ({ app, page }) => {
+  await app.signIn();
+  await app.getButton('Dev panel').click();
+  await expect(app.getButton('Reset quota')).toBeAttached();
+  await captureFullScreen(page, 'dev-panel');
 });

@@ -1,4 +1,4 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LucideIcon } from 'lucide-react-native';
@@ -9,10 +9,10 @@ import { describeError } from '../services/api/describeError';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 
-function getErrorLook(error: unknown): { icon: LucideIcon; tone: Tone } {
+function getErrorAppearance(error: unknown): { icon: LucideIcon; tone: Tone } {
   return getErrorCode(error) === 'offline'
     ? { icon: WifiOff, tone: 'warning' }
-    : { icon: CloudAlert, tone: 'error' };
+    : { icon: CircleAlert, tone: 'error' };
 }
 
 interface ErrorStateProps {
@@ -24,7 +24,7 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   return (
     <EmptyState
-      {...getErrorLook(error)}
+      {...getErrorAppearance(error)}
       {...describeError(error)}
       action={{ label: 'Retry', icon: RotateCw, onPress: onRetry }}
     />
@@ -37,5 +37,5 @@ interface ErrorBannerProps {
 
 /** Explains a failed action beside the control that started it. Renders nothing without one. */
 export function ErrorBanner({ error }: ErrorBannerProps): ReactElement | null {
-  return error ? <Banner {...getErrorLook(error)} {...describeError(error)} /> : null;
+  return error ? <Banner {...getErrorAppearance(error)} {...describeError(error)} /> : null;
 }

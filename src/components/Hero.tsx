@@ -28,8 +28,9 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', zIndex: -1 },
   glow: {
     position: 'absolute',
-    top: -110,
-    bottom: -110,
+    // Any higher, the scroll view would cut the glow off under the status bar.
+    top: -64,
+    bottom: -80,
     left: -spacing.screen,
     right: -spacing.screen,
     pointerEvents: 'none',

@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
             {title}
           </Text>
         )}
-        {subtitle !== undefined && (
+        {Boolean(subtitle) && (
           <Text preset="caption" color="foregroundMuted" numberOfLines={1}>
             {subtitle}
           </Text>

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { PlanCard } from '../components/account/PlanCard';
 import { Button } from '../components/Button';
 import { Hero } from '../components/Hero';
 import { IconButton } from '../components/IconButton';
 import { CheckoutFooter } from '../components/paywall/CheckoutFooter';
-import { CurrentPlanCard } from '../components/paywall/CurrentPlanCard';
 import { describeCheckout } from '../components/paywall/describeCheckout';
 import { PaywallIntroduction } from '../components/paywall/PaywallIntroduction';
 import { TierPicker } from '../components/paywall/TierPicker';
@@ -31,8 +31,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const [chosenTierId, setChosenTierId] = useState<PaidTier>();
   const tiers = tiersQuery.data ?? [];
   const selectedTier = tiers.find(tier => tier.tierId === chosenTierId) ?? tiers[0];
-  const entitlement = profile?.entitlement;
-  const isSubscribed = Boolean(entitlement);
+  const isSubscribed = Boolean(profile?.entitlement);
   // A notice takes the benefits' height, so that both prices stay in view.
   const areBenefitsVisible = describeCheckout(checkout) === null;
 
@@ -83,8 +82,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         {profile && (
           <PaywallIntroduction profile={profile} areBenefitsVisible={areBenefitsVisible} />
         )}
-        {entitlement ? (
-          <CurrentPlanCard entitlement={entitlement} />
+        {profile?.entitlement ? (
+          <PlanCard profile={profile} />
         ) : (
           <TierPicker
             tiersQuery={tiersQuery}

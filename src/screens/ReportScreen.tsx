@@ -1,5 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../components/Chip';
 import { Column } from '../components/Column';
 import { NoModules } from '../components/layout/NoModules';
@@ -15,6 +17,7 @@ import { RecallAdvisories } from '../components/safety/RecallAdvisories';
 import { UpdatesCard } from '../components/saved/UpdatesCard';
 import { ScreenList } from '../components/ScreenScroll';
 import { SectionHeading } from '../components/SectionHeading';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useModuleLayout } from '../hooks/useModuleLayout';
 import { useRefreshReport } from '../hooks/useRefreshReport';
 import { useReportHeader } from '../hooks/useReportHeader';
@@ -27,7 +30,10 @@ const TITLE_SCROLL_OFFSET = 220;
 
 export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>): ReactElement {
   const { vin } = route.params;
-  const vehicleName = useReportHeader(vin, header => formatVehicleName(header.vehicle)).data;
+  const isNarrow = useIsNarrow();
+  const vehicleName = useReportHeader(vin, ({ vehicle }) =>
+    isNarrow ? vehicle.displayModel : formatVehicleName(vehicle),
+  ).data;
   const refreshReport = useRefreshReport(vin);
   const [layout] = useModuleLayout();
   const [isTitleShown, setIsTitleShown] = useState(false);
@@ -36,7 +42,7 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
     <VehicleScreen
       vin={vin}
       title={isTitleShown ? vehicleName : undefined}
-      subtitle={vin}
+      subtitle={isNarrow ? '' : vin}
       actions={<ReportActions vin={vin} />}
     >
       {vehicle => (
@@ -56,20 +62,23 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
             ListEmptyComponent={NoModules}
             ListHeaderComponent={
               <Column>
-                <RecallAdvisories vin={vin} />
+                <ErrorBoundary fallback={null}>
+                  <RecallAdvisories vin={vin} />
+                </ErrorBoundary>
                 <UpdatesCard key={vin} vin={vin} />
                 <VehicleCard vehicle={vehicle} />
                 <Row>
                   <MileageTile vin={vin} />
                   <AskingPriceTile vin={vin} />
                 </Row>
-                <Column gap={0}>
+                <Column gap={0} style={styles.chips}>
                   <DetailChips vin={vin} />
                   <SectionHeading
                     title="Your report"
                     action={
                       <Chip
-                        label="Edit layout"
+                        label={isNarrow ? 'Edit' : 'Edit layout'}
+                        aria-label="Edit layout"
                         icon={SlidersHorizontal}
                         onPress={() => navigation.navigate('ModuleLayout')}
                       />
@@ -84,3 +93,8 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
     </VehicleScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the blank part of the touch targets.
+  chips: { marginVertical: -7 },
+});

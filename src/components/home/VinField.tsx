@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type Ref, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, type TextInput as Input } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { VIN_LENGTH } from '../../utils/vin/checkDigit';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -14,6 +15,9 @@ import { Touchable } from '../Touchable';
 // Android's password keyboard has a digit row and does not compose words, which would duplicate
 // characters when the text is rewritten in upper case.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
+/** The largest text scale at which 17 characters fit the field on the smallest phone. */
+const MAX_VIN_SCALE = 1.3;
 
 interface VinFieldProps {
   value: string;
@@ -33,13 +37,17 @@ export function VinField({
   ref,
 }: VinFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isNarrow = useIsNarrow();
   const isEmpty = value === '';
   const isComplete = value.length >= VIN_LENGTH;
   const ActionIcon = isComplete ? ArrowRight : ScanLine;
 
   return (
-    <Row gap={8} style={[styles.field, isFocused && styles.focused]}>
-      {isEmpty && <Search size={19} color={colors.neutral} />}
+    <Row
+      gap={8}
+      style={[styles.field, isNarrow && styles.narrowField, isFocused && styles.focused]}
+    >
+      {isEmpty && !isNarrow && <Search size={19} color={colors.neutral} />}
       <TextInput
         ref={ref}
         aria-label="VIN"
@@ -56,9 +64,11 @@ export function VinField({
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={MAX_VIN_SCALE}
+        style={isNarrow && [styles.narrowInput, !isEmpty && styles.narrowVin]}
       />
       {!isEmpty && !isComplete && (
-        <Text preset="caption" color="foregroundMuted">
+        <Text preset="footnote" color="foregroundMuted">
           {value.length}/{VIN_LENGTH}
         </Text>
       )}
@@ -100,6 +110,9 @@ const styles = StyleSheet.create({
     borderColor: colors.outlineStrong,
     backgroundColor: colors.card,
   },
+  narrowField: { paddingLeft: 14 },
+  narrowInput: { fontSize: 14 },
+  narrowVin: { letterSpacing: -0.9 },
   focused: { borderColor: colors.accent },
   clearButton: { ...roundButton, marginHorizontal: -8 },
   actionButton: { ...roundButton, backgroundColor: colors.accent },

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import { useOdometerWarning } from '../../hooks/useOdometerWarning';
 import { useCurrentValuation } from '../../hooks/useCurrentValuation';
 import { useSectionData } from '../../hooks/useSections';
 import { useWarrantyStatus } from '../../hooks/useWarrantyStatus';
 import { listHighlights } from '../../utils/highlights';
 import { Chip } from '../Chip';
-import { Row } from '../Row';
+import { HorizontalScroll } from '../HorizontalScroll';
 import { MODULE_REGISTRY } from './moduleRegistry';
 
 interface HighlightChipsProps {
@@ -28,21 +29,23 @@ export function HighlightChips({ vin }: HighlightChipsProps): ReactElement | nul
   if (highlights.length === 0) return null;
 
   return (
-    <Row wrap testID="highlights" gap={7} rowGap={0} style={styles.chips}>
-      {highlights.map(({ moduleKey, label, tone }) => {
-        const { icon, detailRoute } = MODULE_REGISTRY[moduleKey];
-        return (
-          <Chip
-            key={moduleKey}
-            label={label}
-            tone={tone}
-            icon={tone === 'neutral' ? Info : icon}
-            accessibilityHint={`Opens ${detailRoute}`}
-            onPress={() => navigation.navigate(detailRoute, { vin, moduleKey })}
-          />
-        );
-      })}
-    </Row>
+    <View testID="highlights" style={styles.chips}>
+      <HorizontalScroll inset={spacing.card}>
+        {highlights.map(({ moduleKey, label, tone }) => {
+          const { icon, detailRoute } = MODULE_REGISTRY[moduleKey];
+          return (
+            <Chip
+              key={moduleKey}
+              label={label}
+              tone={tone}
+              icon={tone === 'neutral' ? Info : icon}
+              accessibilityHint={`Opens ${detailRoute}`}
+              onPress={() => navigation.navigate(detailRoute, { vin, moduleKey })}
+            />
+          );
+        })}
+      </HorizontalScroll>
+    </View>
   );
 }
 

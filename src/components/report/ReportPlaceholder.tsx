@@ -6,7 +6,7 @@ import { useVinSearch } from '../../hooks/useVinSearch';
 import { hasErrorStatus } from '../../services/api/ApiError';
 import { Column } from '../Column';
 import { EmptyState } from '../EmptyState';
-import { ErrorState } from '../ErrorState';
+import { ErrorBanner, ErrorState } from '../ErrorState';
 import { Skeleton } from '../Skeleton';
 
 interface ReportPlaceholderProps {
@@ -20,16 +20,19 @@ export function ReportPlaceholder({ vin }: ReportPlaceholderProps): ReactElement
 
   if (hasErrorStatus(error, 402)) {
     return (
-      <EmptyState
-        icon={LockKeyhole}
-        title="This report has closed"
-        message="A search stays open for 30 days, or for as long as you keep it saved."
-        action={{
-          label: 'Search again',
-          isLoading: search.isPending,
-          onPress: () => search.mutate(vin),
-        }}
-      />
+      <>
+        <EmptyState
+          icon={LockKeyhole}
+          title="This report has closed"
+          message="A search stays open for 30 days, or for as long as you keep it saved."
+          action={{
+            label: 'Search again',
+            isLoading: search.isPending,
+            onPress: () => search.mutate(vin),
+          }}
+        />
+        {!hasErrorStatus(search.error, 402) && <ErrorBanner error={search.error} />}
+      </>
     );
   }
   if (error) return <ErrorState error={error} onRetry={() => refetch()} />;

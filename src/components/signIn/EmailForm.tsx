@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSendMagicLink } from '../../hooks/useMagicLink';
 import { getErrorCode } from '../../services/api/ApiError';
 import { Button } from '../Button';
@@ -12,6 +13,7 @@ interface EmailFormProps {
 
 export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElement {
   const [text, setText] = useState(initialEmail);
+  const isNarrow = useIsNarrow();
   const sendLink = useSendMagicLink();
   const isAddressInvalid = getErrorCode(sendLink.error) === 'invalidRequest';
 
@@ -19,6 +21,15 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
     const email = text.trim();
     if (!sendLink.isPending) sendLink.mutate(email, { onSuccess: () => onSent(email) });
   }
+
+  const sendButton = (
+    <Button
+      isCompact={!isNarrow}
+      label="Send link"
+      isLoading={sendLink.isPending}
+      onPress={submitEmail}
+    />
+  );
 
   return (
     <>
@@ -38,15 +49,9 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
           if (sendLink.isError) sendLink.reset();
         }}
         onSubmitEditing={submitEmail}
-        accessory={
-          <Button
-            isCompact
-            label="Send link"
-            isLoading={sendLink.isPending}
-            onPress={submitEmail}
-          />
-        }
+        accessory={!isNarrow && sendButton}
       />
+      {isNarrow && sendButton}
       {!isAddressInvalid && <ErrorBanner error={sendLink.error} />}
     </>
   );

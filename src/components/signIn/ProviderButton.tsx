@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { IdentityProvider } from '../../services/identity/Identity';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -25,6 +26,7 @@ export function ProviderButton({
   onPress,
 }: ProviderButtonProps): ReactElement {
   const { label, Mark, color } = PROVIDERS[provider];
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}
@@ -34,7 +36,7 @@ export function ProviderButton({
       style={[styles.button, provider === 'apple' ? styles.apple : styles.google]}
     >
       {isLoading ? <ActivityIndicator color={colors[color]} /> : <Mark />}
-      <Text preset="bodyBold" color={color} style={styles.label}>
+      <Text preset="bodyBold" color={color} style={!isNarrow && styles.largeLabel}>
         {label}
       </Text>
     </Touchable>
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: radii.control,
   },
-  label: { fontSize: 17, lineHeight: 24, letterSpacing: -0.3 },
+  largeLabel: { fontSize: 17, lineHeight: 24, letterSpacing: -0.3 },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Column } from '../Column';
 import { Hero } from '../Hero';
 import { Logo } from '../Logo';
@@ -23,6 +24,7 @@ export function WelcomeScreen({
   message,
   children,
 }: WelcomeScreenProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef<ScrollView>(null);
   const previousHeight = useRef(0);
 
@@ -41,10 +43,10 @@ export function WelcomeScreen({
         </Row>
         <Hero shape={shape} />
         <Column gap={8} style={styles.introduction}>
-          <Text role="heading" preset="display">
+          <Text role="heading" preset={isNarrow ? 'headline' : 'display'}>
             {title}
           </Text>
-          <Text color="foregroundMuted" style={styles.message}>
+          <Text color="foregroundMuted" style={!isNarrow && styles.message}>
             {message}
           </Text>
         </Column>

@@ -34,7 +34,7 @@ export function VehicleRow({
 }: VehicleRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const details = (
-    <Column gap={6}>
+    <Column gap={6} style={[styles.details, isNarrow && styles.narrowDetails]}>
       <Column gap={0}>
         {captions.filter(Boolean).map(caption => (
           <Text key={caption} preset="caption" color="foregroundMuted" numberOfLines={1}>
@@ -57,7 +57,7 @@ export function VehicleRow({
           {!isNarrow && details}
         </Column>
       </Row>
-      {isNarrow && <Column style={styles.narrowDetails}>{details}</Column>}
+      {isNarrow && details}
       {footer}
     </Touchable>
   );
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.cardRaised,
   },
-  text: { paddingVertical: 4 },
+  text: { alignSelf: 'stretch', justifyContent: 'center', paddingVertical: 4 },
+  details: { flexGrow: 1, justifyContent: 'space-between' },
   narrowDetails: { paddingHorizontal: 12, paddingBottom: 10 },
 });
