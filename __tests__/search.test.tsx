@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { STUB_RECENT_SEARCH, STUB_VIN } from '../dev/stubApi/fixtures';
 import { failWith } from '../dev/stubApi/routes';
 import {
@@ -27,6 +28,17 @@ test('"Search anyway" sends a VIN with a wrong check digit unchanged', async () 
   await screen.findByText('Your report');
 
   expect(findRequests('post /search')[0].body).toEqual({ vin: MISTYPED_VIN });
+});
+
+test('announces a VIN problem to VoiceOver', async () => {
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await renderHome();
+
+  submitVin(MISTYPED_VIN);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'This VIN may be mistyped',
+  );
 });
 
 test('pressing a suggestion searches the corrected VIN', async () => {

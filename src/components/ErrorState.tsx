@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { Tone } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getErrorCode } from '../services/api/ApiError';
 import { describeError } from '../services/api/describeError';
 import { Banner } from './Banner';
@@ -37,5 +38,6 @@ interface ErrorBannerProps {
 
 /** Explains a failed action beside the control that started it. Renders nothing without one. */
 export function ErrorBanner({ error }: ErrorBannerProps): ReactElement | null {
+  useAnnouncement(error ? describeError(error).title : null);
   return error ? <Banner {...getErrorAppearance(error)} {...describeError(error)} /> : null;
 }

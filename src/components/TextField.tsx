@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <Column gap={6}>

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { VinProblem } from '../../utils/vin/findVinProblem';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -17,6 +18,7 @@ interface VinProblemBannerProps {
 
 export function VinProblemBanner({ vin, problem, onSearch }: VinProblemBannerProps): ReactElement {
   const { title, message, suggestions = [], allowsSearch } = problem;
+  useAnnouncement(title);
   return (
     <Banner icon={TriangleAlert} tone="warning" title={title} message={message}>
       {suggestions.map(suggestion => (

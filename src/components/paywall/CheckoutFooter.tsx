@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Checkout } from '../../hooks/useBilling';
 import type { TierOffer } from '../../services/billing/Billing';
 import { Banner } from '../Banner';
@@ -24,6 +25,7 @@ export function CheckoutFooter({
   onReloadTiers,
 }: CheckoutFooterProps): ReactElement {
   const notice = describeCheckout(checkout);
+  useAnnouncement(notice?.title);
   return (
     <>
       {notice && <Banner {...notice} />}
@@ -43,7 +45,7 @@ export function CheckoutFooter({
       )}
       <Column gap={0}>
         <Text preset="small" color="foregroundMuted" align="center">
-          Renews until you cancel in your store account.
+          Renews until you cancel in the store.
         </Text>
         <LegalLinks />
       </Column>
