@@ -7,6 +7,7 @@ body {
   max-width: 430px;
   margin: 0 auto !important;
   contain: paint;
+  overflow: clip !important;
 }
 
 /* react-native-web draws its own switch, with a teal thumb. These rules give it the iOS shape. */

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type ColorName, colors, getTintStyle, radii, sizes } from '../constants/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -42,13 +43,20 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { color, surface } = VARIANTS[variant];
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, surface, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isNarrow && styles.narrow,
+        surface,
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && Icon && <Icon size={17} color={colors[color]} strokeWidth={2.2} />}
@@ -71,5 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.control,
   },
+  narrow: { paddingHorizontal: 10 },
   compact: { minHeight: sizes.touchTarget, borderRadius: 14 },
 });

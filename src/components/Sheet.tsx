@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { cardSurface } from './Card';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -26,6 +27,7 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted, so its state resets on each opening. */
 export function Sheet({ title, onClose, onShow, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const bottomInset = { paddingBottom: insets.bottom + spacing.screen };
   const progress = useEntranceProgress(200);
   const slideStyle = useAnimatedStyle(() => ({
@@ -41,7 +43,7 @@ export function Sheet({ title, onClose, onShow, footer, children }: SheetProps):
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
           <Row style={styles.header}>
-            <Text fill role="heading" preset="sectionTitle">
+            <Text fill role="heading" preset={isNarrow ? 'screenTitle' : 'sectionTitle'}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />

@@ -21,11 +21,12 @@ export function StatStrip({ stats }: StatStripProps): ReactElement | null {
   const knownStats = stats.filter(stat => stat.value !== null);
   if (knownStats.length === 0) return null;
 
-  const layout = isNarrow ? stackedStyles : sideBySideStyles;
+  const cellStyle = isNarrow ? styles.row : styles.column;
+  const dividerStyle = isNarrow ? styles.rowDivider : styles.columnDivider;
   return (
-    <View style={[styles.strip, layout.strip]}>
+    <View style={[styles.strip, isNarrow ? styles.stacked : styles.sideBySide]}>
       {knownStats.map(({ label, value, color }, index) => (
-        <View key={label} accessible style={[layout.cell, index > 0 && layout.divider]}>
+        <View key={label} accessible style={[cellStyle, index > 0 && dividerStyle]}>
           <Text
             preset="overline"
             color="foregroundMuted"
@@ -47,16 +48,10 @@ export function StatStrip({ stats }: StatStripProps): ReactElement | null {
 const styles = StyleSheet.create({
   strip: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.control },
   label: { fontSize: 10, letterSpacing: 0.6 },
-});
-
-const sideBySideStyles = StyleSheet.create({
-  strip: { flexDirection: 'row' },
-  cell: { flex: 1, justifyContent: 'space-between', paddingHorizontal: 4, paddingVertical: 9 },
-  divider: { borderLeftWidth: 1, borderLeftColor: colors.outline },
-});
-
-const stackedStyles = StyleSheet.create({
-  strip: { paddingHorizontal: 12 },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 6 },
-  divider: { borderTopWidth: 1, borderTopColor: colors.outline },
+  sideBySide: { flexDirection: 'row' },
+  column: { flex: 1, justifyContent: 'space-between', paddingHorizontal: 4, paddingVertical: 9 },
+  columnDivider: { borderLeftWidth: 1, borderLeftColor: colors.outline },
+  stacked: { paddingHorizontal: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 6 },
+  rowDivider: { borderTopWidth: 1, borderTopColor: colors.outline },
 });

@@ -5,6 +5,7 @@ import { PlanCard } from '../components/account/PlanCard';
 import { Button } from '../components/Button';
 import { Hero } from '../components/Hero';
 import { IconButton } from '../components/IconButton';
+import { BenefitList } from '../components/paywall/BenefitList';
 import { CheckoutFooter } from '../components/paywall/CheckoutFooter';
 import { describeCheckout } from '../components/paywall/describeCheckout';
 import { PaywallIntroduction } from '../components/paywall/PaywallIntroduction';
@@ -15,6 +16,7 @@ import { ScreenScroll } from '../components/ScreenScroll';
 import { showToast } from '../components/toast';
 import { spacing } from '../constants/theme';
 import { useCheckout, useTiers } from '../hooks/useBilling';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useProfile } from '../hooks/useProfile';
 import type { StackScreenProps } from '../navigation/routes';
 import { resumeSearchOnHome } from '../navigation/submitVinOnHome';
@@ -24,7 +26,8 @@ import type { PaidTier } from '../services/api/generated/schema';
 const MIN_HEIGHT_FOR_HERO = 720;
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const profile = useProfile().data;
   const tiersQuery = useTiers();
   const checkout = useCheckout();
@@ -32,8 +35,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const tiers = tiersQuery.data ?? [];
   const selectedTier = tiers.find(tier => tier.tierId === chosenTierId) ?? tiers[0];
   const isSubscribed = Boolean(profile?.entitlement);
-  // A notice takes the benefits' height, so that both prices stay in view.
-  const areBenefitsVisible = describeCheckout(checkout) === null;
+  // To keep the prices in view, a notice replaces the benefits, and a narrow screen lists them last.
+  const benefits = describeCheckout(checkout) === null && <BenefitList />;
 
   function continueAsSubscriber(): void {
     const pendingVin = route.params?.pendingVin;
@@ -78,10 +81,9 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
             />
           )}
         </Row>
-        {height >= MIN_HEIGHT_FOR_HERO && <Hero shape="coupe" />}
-        {profile && (
-          <PaywallIntroduction profile={profile} areBenefitsVisible={areBenefitsVisible} />
-        )}
+        {height / fontScale >= MIN_HEIGHT_FOR_HERO && <Hero shape="coupe" />}
+        {profile && <PaywallIntroduction profile={profile} />}
+        {!isNarrow && benefits}
         {profile?.entitlement ? (
           <PlanCard profile={profile} />
         ) : (
@@ -92,6 +94,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
             onSelect={setChosenTierId}
           />
         )}
+        {isNarrow && benefits}
       </ScreenScroll>
     </Screen>
   );

@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { AuthProvider, Profile } from '../../services/api/generated/schema';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -20,18 +21,21 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ profile: { email, authProvider } }: ProfileCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <Row accessible gap={14}>
-        <LinearGradient
-          aria-hidden
-          colors={[colors.accent, colors.accentDark]}
-          style={styles.avatar}
-        >
-          <UserRound size={24} color={colors.onAccent} strokeWidth={2.2} />
-        </LinearGradient>
+        {!isNarrow && (
+          <LinearGradient
+            aria-hidden
+            colors={[colors.accent, colors.accentDark]}
+            style={styles.avatar}
+          >
+            <UserRound size={24} color={colors.onAccent} strokeWidth={2.2} />
+          </LinearGradient>
+        )}
         <Column fill gap={2}>
-          <Text preset="cardTitle">{email ?? 'No email address'}</Text>
+          <Text preset={isNarrow ? 'smallBold' : 'cardTitle'}>{email ?? 'No email address'}</Text>
           <Text preset="small" color="foregroundMuted">
             {SIGN_IN_METHODS[authProvider]}
           </Text>

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { cardSurface } from '../Card';
 import { IconTile } from '../IconTile';
 import { MODULE_KEYS, MODULE_REGISTRY, type ModuleKey } from '../report/moduleRegistry';
@@ -49,6 +50,7 @@ function DraggableRow({
   onMove,
 }: ModuleRowProps): ReactElement {
   const { title, icon } = MODULE_REGISTRY[moduleKey];
+  const isNarrow = useIsNarrow();
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const moveActions = listMoveActions(index);
@@ -78,7 +80,7 @@ function DraggableRow({
       >
         <GripVertical size={19} color={colors.neutral} />
       </Pressable>
-      <IconTile icon={icon} tone={isVisible ? 'accent' : 'neutral'} />
+      {!isNarrow && <IconTile icon={icon} tone={isVisible ? 'accent' : 'neutral'} />}
       <Text fill preset="cardTitle" color={isVisible ? 'foreground' : 'foregroundMuted'}>
         {title}
       </Text>

@@ -1,18 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { colors } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Profile } from '../../services/api/generated/schema';
 import { formatCount } from '../../utils/format';
 import { countFreeSearchesLeft } from '../../utils/profile';
 import { Column } from '../Column';
-import { Row } from '../Row';
 import { Text } from '../Text';
-
-const BENEFITS = [
-  'Unlimited VIN reports',
-  'Local values and nearby listings',
-  'Recalls, crash tests and 5-year costs',
-];
 
 function describeQuota(profile: Profile): string {
   if (profile.entitlement) return 'You have unlimited searches';
@@ -25,32 +17,18 @@ function describeQuota(profile: Profile): string {
 
 interface PaywallIntroductionProps {
   profile: Profile;
-  areBenefitsVisible: boolean;
 }
 
-export function PaywallIntroduction({
-  profile,
-  areBenefitsVisible,
-}: PaywallIntroductionProps): ReactElement {
+export function PaywallIntroduction({ profile }: PaywallIntroductionProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
-    <Column gap={10}>
-      <Column gap={4}>
-        <Text preset="overline" color="accent">
-          {describeQuota(profile)}
-        </Text>
-        <Text role="heading" preset="headline">
-          {'Check every car\non the lot.'}
-        </Text>
-      </Column>
-      {areBenefitsVisible &&
-        BENEFITS.map(benefit => (
-          <Row key={benefit}>
-            <Check size={18} color={colors.success} strokeWidth={2.4} />
-            <Text fill preset="bodyBold">
-              {benefit}
-            </Text>
-          </Row>
-        ))}
+    <Column gap={4}>
+      <Text preset="overline" color="accent">
+        {describeQuota(profile)}
+      </Text>
+      <Text role="heading" preset={isNarrow ? 'sectionTitle' : 'headline'}>
+        {'Check every car\non the lot.'}
+      </Text>
     </Column>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { type Freshness, useReportFreshness } from '../../hooks/useReportFreshness';
 import { formatDate } from '../../utils/format';
 import { Banner } from '../Banner';
@@ -18,12 +19,18 @@ export function AsOfBanner({
   style,
 }: AsOfBannerProps): ReactElement | null {
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   if (fetchedAt === null || (isOnline && !hasRefreshFailed)) return null;
 
   const cause = isOnline ? "Couldn't refresh" : "You're offline";
+  const dateLabel = isNarrow ? '\nData as of' : ' · as of';
   return (
     <View style={style}>
-      <Banner icon={WifiOff} tone="warning" title={`${cause} · as of ${formatDate(fetchedAt)}`} />
+      <Banner
+        icon={WifiOff}
+        tone="warning"
+        title={`${cause}${dateLabel} ${formatDate(fetchedAt)}`}
+      />
     </View>
   );
 }

@@ -17,11 +17,11 @@ import { ZoomControl } from './ZoomControl';
 
 const SCANNING_HINT = {
   title: 'Point at the barcode',
-  message: "Look on the driver's door jamb. The printed VIN under the windshield works too.",
+  message: "Try the driver's door jamb, or the VIN under the windshield.",
 };
 const INTERRUPTED_HINT = {
   title: 'The camera is busy',
-  message: 'End your video call or close the app that is using it, and scanning will continue.',
+  message: 'End your video call, or close the app that is using it.',
 };
 
 interface LiveScannerProps {
