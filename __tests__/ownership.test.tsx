@@ -78,3 +78,27 @@ test('completes the total once the price and MPG are entered', async () => {
   expect(await screen.findByText('On average')).toBeOnTheScreen();
   expect(screen.queryByText(/^Leaves out (depreciation|fuel)/)).toBeNull();
 });
+
+test('the payment credits the tax rates and no other rate', async () => {
+  await renderTab('Payment');
+
+  expect(await screen.findByText(/^Sample tax rates · Oct\s2026/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Sample (fuel|resale)/)).toBeNull();
+});
+
+test('the payment credits the market value until a price is entered', async () => {
+  await renderTab('Payment');
+  await screen.findByText(/^Value: Sample data/);
+
+  await enterText('Price', '20000');
+
+  expect(screen.queryByText(/^Value:/)).toBeNull();
+});
+
+test('an entered maintenance budget replaces the leading estimate', async () => {
+  await renderTab('Maintenance');
+
+  await enterText('Your yearly budget', '1234');
+
+  expect(screen.getByText('$6,170')).toBeOnTheScreen();
+});

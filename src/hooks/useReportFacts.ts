@@ -17,7 +17,6 @@ export function useReportFacts(vehicle: Vehicle): { facts: ReportFacts; isLoadin
   const [askingPrice] = useReportInput(vin, 'askingPrice');
   const [enteredMileage] = useReportInput(vin, 'mileage');
   const { problems, ...inspectionCounts } = useChecklistProgress(vehicle);
-  const insuranceQuote = useInsuranceQuote(vin);
   const sectionEntries = PRINTED_SECTION_NAMES.map((name, index) => [
     name,
     queries[index]?.data?.section ?? null,
@@ -31,11 +30,9 @@ export function useReportFacts(vehicle: Vehicle): { facts: ReportFacts; isLoadin
     sections: Object.fromEntries(sectionEntries) as ReportFacts['sections'],
     fuelEconomy: useFuelEconomy(vin),
     warranty: useWarrantyStatus(vin),
-    firstYearCosts: {
-      fuel: useFuelCost(vin)?.yearly?.total ?? null,
-      insurance: insuranceQuote ? insuranceQuote.monthly * 12 : null,
-      maintenance: useMaintenanceProjection(vin)?.years[0]?.total ?? null,
-    },
+    fuelCost: useFuelCost(vin),
+    insuranceQuote: useInsuranceQuote(vin),
+    firstYearMaintenanceCost: useMaintenanceProjection(vin)?.years[0]?.total ?? null,
     inspection: { ...inspectionCounts, problemTitles: problems.map(({ title }) => title) },
   };
   return { facts, isLoading: queries.some(({ data, error }) => !data && !error) };

@@ -13,6 +13,8 @@ import { COST_PART_STYLES } from './costParts';
 import { Legend } from './Legend';
 import { OwnershipField } from './OwnershipField';
 
+const MISSING_STATUSES = ['unavailable', 'error'];
+
 interface CostOverviewProps {
   vin: string;
   cost: OwnershipCost;
@@ -21,8 +23,8 @@ interface CostOverviewProps {
 /** The chart with each part's total, and a field for each figure that has no estimate. */
 export function CostOverview({ vin, cost }: CostOverviewProps): ReactElement {
   const needsPrice = usePayment(vin)?.defaults.price === null;
-  const needsInsurance = useSections(vin, ['insurance']).status === 'unavailable';
-  const needsMaintenance = useSections(vin, ['maintenance']).status === 'unavailable';
+  const needsInsurance = MISSING_STATUSES.includes(useSections(vin, ['insurance']).status);
+  const needsMaintenance = MISSING_STATUSES.includes(useSections(vin, ['maintenance']).status);
 
   return (
     <>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFuelCost } from '../../hooks/useFuelCost';
 import type { CostRates } from '../../services/api/generated/schema';
+import { describeFuelUnit } from '../../utils/ownership/fuelCopy';
 import { type FuelFieldName, listFuelFields } from '../../utils/ownership/fuelCost';
 import { Row } from '../Row';
-import { describeFuelUnit } from './fuelCopy';
 import { OwnershipField } from './OwnershipField';
 
 const FIELDS_PER_ROW = 2;

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useFuelCost } from '../../hooks/useFuelCost';
 import { useSections } from '../../hooks/useSections';
 import { formatDollars, formatDollarsAndCents } from '../../utils/format';
+import { describeFuelBasis, describeMissingFuelFigures } from '../../utils/ownership/fuelCopy';
+import { listEnergyNames } from '../../utils/ownership/fuelCost';
 import { PROJECTION_YEAR_COUNT } from '../../utils/ownership/projection';
 import { Figure } from '../Figure';
 import type { ModuleCardProps } from '../report/defineModule';
@@ -10,7 +12,6 @@ import { StatStrip } from '../StatStrip';
 import { Text } from '../Text';
 import { Caption } from '../Caption';
 import { CostSources } from './CostSources';
-import { describeFuelBasis, describeMissingFuelFigures } from './fuelCopy';
 import { ShareBar } from './ShareBar';
 
 export function FuelCostSummary({ vehicle: { vin } }: ModuleCardProps): ReactElement | null {
@@ -27,11 +28,10 @@ export function FuelCostSummary({ vehicle: { vin } }: ModuleCardProps): ReactEle
     );
   }
 
-  const isElectric = grade === 'electricity';
   return (
     <>
       <Figure
-        label={isElectric ? 'Charging at home' : 'For your driving'}
+        label={grade === 'electricity' ? 'Charging at home' : 'For your driving'}
         value={formatDollars(yearly.total / 12)}
         suffix="/month"
       />
@@ -54,10 +54,7 @@ export function FuelCostSummary({ vehicle: { vin } }: ModuleCardProps): ReactEle
         ]}
       />
       <Caption>{describeFuelBasis(fuelCost)}</Caption>
-      <CostSources
-        vin={vin}
-        rateNames={isPlugInHybrid ? ['fuel', 'electricity'] : [isElectric ? 'electricity' : 'fuel']}
-      />
+      <CostSources vin={vin} rateNames={listEnergyNames(fuelCost)} />
     </>
   );
 }

@@ -42,7 +42,7 @@ export function MaintenanceTab({ vehicle: { vin, displayMake } }: OwnershipTabPr
           projection && (
             <>
               <Card>
-                <MaintenanceFigures projection={projection} />
+                <MaintenanceFigures vin={vin} projection={projection} />
                 <ColumnChart
                   height={96}
                   summary={`Yearly costs: ${formatList(projection.years.map(({ total }) => formatDollars(total)))}.`}

@@ -1,18 +1,20 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { Chip } from '../Chip';
-import { HorizontalScroll } from '../HorizontalScroll';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { OWNERSHIP_TABS, type OwnershipTab } from './ownershipTabs';
 
 /** Keeps part of the previous tab in view. */
-const LEADING_MARGIN = 72;
+const LEADING_MARGIN = 56;
+const TAB_PADDING = 5;
 
 interface OwnershipTabBarProps {
   selectedTab: OwnershipTab;
   onSelect: (tab: OwnershipTab) => void;
 }
 
+/** Shows all five tabs on a typical phone, and scrolls where they do not fit. */
 export function OwnershipTabBar({ selectedTab, onSelect }: OwnershipTabBarProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
@@ -28,26 +30,53 @@ export function OwnershipTabBar({ selectedTab, onSelect }: OwnershipTabBarProps)
 
   return (
     <View role="tablist" style={styles.bar}>
-      <HorizontalScroll ref={scrollRef}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
         {OWNERSHIP_TABS.map(tab => (
           <View
             key={tab.label}
+            style={styles.cell}
             onLayout={event => recordOffset(tab.label, event.nativeEvent.layout.x)}
           >
-            <Chip
+            <Touchable
               role="tab"
               aria-selected={tab === selectedTab}
-              label={tab.label}
-              tone={tab === selectedTab ? 'accent' : undefined}
               onPress={() => onSelect(tab)}
-            />
+              style={styles.tab}
+            >
+              <Text
+                preset="smallBold"
+                align="center"
+                color={tab === selectedTab ? 'accent' : 'foregroundMuted'}
+              >
+                {tab.label}
+              </Text>
+              {tab === selectedTab && <View style={styles.indicator} />}
+            </Touchable>
           </View>
         ))}
-      </HorizontalScroll>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.screen, paddingBottom: 6 },
+  bar: { marginBottom: spacing.gap, borderBottomWidth: 1, borderBottomColor: colors.outline },
+  content: { flexGrow: 1, gap: 4, paddingHorizontal: spacing.screen - TAB_PADDING },
+  cell: { flexGrow: 1 },
+  tab: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: TAB_PADDING },
+  indicator: {
+    position: 'absolute',
+    right: TAB_PADDING,
+    bottom: 0,
+    left: TAB_PADDING,
+    height: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 });

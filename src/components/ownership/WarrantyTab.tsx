@@ -14,7 +14,7 @@ import { InServiceDateSheet } from './InServiceDateSheet';
 import { WARRANTY_METHOD } from './methods';
 import type { OwnershipTabProps } from './OwnershipTabProps';
 import { OwnershipToggle } from './OwnershipToggle';
-import { WarrantyCoverageCard } from './WarrantyCoverageCard';
+import { WarrantyCoverages } from './WarrantyCoverages';
 import { WarrantyHeadline } from './WarrantyHeadline';
 
 export function WarrantyTab({ vehicle }: OwnershipTabProps): ReactElement {
@@ -55,9 +55,7 @@ export function WarrantyTab({ vehicle }: OwnershipTabProps): ReactElement {
                   />
                 </Card>
               )}
-              {warrantyStatus.coverages.map(coverage => (
-                <WarrantyCoverageCard key={coverage.kind} coverage={coverage} />
-              ))}
+              <WarrantyCoverages coverages={warrantyStatus.coverages} />
               <MethodRow paragraphs={WARRANTY_METHOD} />
             </>
           )

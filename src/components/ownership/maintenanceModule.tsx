@@ -15,7 +15,7 @@ function MaintenanceCard({ vehicle: { vin } }: ModuleCardProps): ReactElement | 
   return (
     projection && (
       <>
-        <MaintenanceFigures projection={projection} />
+        <MaintenanceFigures vin={vin} projection={projection} />
         {projection.visits.slice(0, SHOWN_VISIT_COUNT).map(visit => (
           <ServiceVisitRow key={visit.mileage} visit={visit} />
         ))}

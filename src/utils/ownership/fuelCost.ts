@@ -110,3 +110,9 @@ export function listFuelFields({ grade, isPlugInHybrid }: FuelCost): readonly Fu
     ? ['milesPerYear', 'electricityPrice', 'kwhPer100Miles']
     : ['milesPerYear', 'fuelPrice', 'mpg'];
 }
+
+/** Returns the keys of `CostRates['sources']` that price this vehicle's energy. */
+export function listEnergyNames({ grade, isPlugInHybrid }: FuelCost): ('fuel' | 'electricity')[] {
+  if (isPlugInHybrid) return ['fuel', 'electricity'];
+  return grade === 'electricity' ? ['electricity'] : ['fuel'];
+}

@@ -96,11 +96,10 @@ export function isCoverageEstimated(
 }
 
 /** Returns the unused shares of the time and mileage limits, from 0 to 1. */
-export function getRemainingShares({ status, term, monthsLeft, milesLeft }: CoverageStatus): {
+export function getRemainingShares({ term, monthsLeft, milesLeft }: CoverageStatus): {
   time: number;
   miles: number;
 } {
-  if (status === 'expired') return { time: 0, miles: 0 };
   return {
     time: monthsLeft / term.months,
     miles: milesLeft === null || term.miles === null ? 1 : milesLeft / term.miles,

@@ -57,3 +57,28 @@ export function describeWarrantyAssumptions({
   ];
   return assumptions.length > 0 ? `Assumes ${formatList(assumptions)}.` : null;
 }
+
+/** Explains the overall status in one sentence. */
+export function describeWarrantyStatus({
+  status,
+  primaryCoverage,
+  coverages,
+}: WarrantyStatus): string {
+  if (primaryCoverage) {
+    const { kind, endTime, term } = primaryCoverage;
+    const mileageLimit = term.miles === null ? '' : ` or ${formatMiles(term.miles)}`;
+    return `${WARRANTY_KINDS[kind].label} coverage until ${formatDate(endTime, 'monthAndYear')}${mileageLimit}.`;
+  }
+  if (coverages.length === 0) {
+    return 'We don’t have this vehicle’s warranty terms. A dealer can look them up by VIN.';
+  }
+  if (status === 'unknown') return 'Some coverage may be left.';
+
+  const repairCoverages = coverages.filter(({ kind }) => kind !== 'corrosion');
+  if (repairCoverages.some(({ hasTimeLeft }) => hasTimeLeft)) {
+    return 'It has too many miles for repair coverage.';
+  }
+  // "By", because the mileage limit may have ended the coverage earlier.
+  const lastEndTime = Math.max(...repairCoverages.map(({ endTime }) => endTime));
+  return `Repair coverage ended by ${formatDate(lastEndTime, 'monthAndYear')}.`;
+}

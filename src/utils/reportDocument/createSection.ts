@@ -14,14 +14,6 @@ export function describeCredit({ source, asOf }: { source: string; asOf: string 
   return `${source} · ${formatDate(asOf)}`;
 }
 
-/** Returns the distinct credits of the available `sections`, one a line. */
-export function describeCredits(sections: PrintedSection<unknown>[]): string {
-  const credits = sections.flatMap(section =>
-    section?.status === 'available' ? describeCredit(section) : [],
-  );
-  return [...new Set(credits)].join('\n');
-}
-
 /** Heads `createBody`'s blocks with the title, source and date. Takes no space without data. */
 export function createSection<Name extends PrintedSectionName>(
   sections: ReportFacts['sections'],

@@ -1,6 +1,8 @@
 import { type Block, stackBlocks } from '../documents/page';
 import { listFuelFigures } from '../documents/vehicleFacts';
-import { formatDollars, formatOptional, joinDetails } from '../format';
+import { formatDollars, joinDetails } from '../format';
+import { describeFuelBasis } from '../ownership/fuelCopy';
+import { listEnergyNames } from '../ownership/fuelCost';
 import {
   describeRemainingCoverage,
   describeTerm,
@@ -8,7 +10,7 @@ import {
   WARRANTY_KINDS,
   WARRANTY_STATES,
 } from '../ownership/warrantyCopy';
-import { createSection, describeCredits } from './createSection';
+import { createSection, describeCredit } from './createSection';
 import { createFigureRow, createHeading, createParagraph } from './reportBlocks';
 import type { ReportFacts } from './reportFacts';
 import { createTableRow } from './reportTable';
@@ -40,26 +42,38 @@ export function createWarrantyBlock({ sections, warranty }: ReportFacts): Block 
   });
 }
 
-function formatCost(cost: number | null): string {
-  return formatOptional(cost, formatDollars) ?? 'Unknown';
+function formatCost(cost: number | null = null): string {
+  return cost === null ? 'Unknown' : formatDollars(cost);
 }
 
-export function createRunningCostsBlock({
-  sections,
-  firstYearCosts,
-  enteredMileage,
-}: ReportFacts): Block {
+function describeCostCredits({
+  sections: { costRates, insurance, maintenance },
+  fuelCost,
+}: ReportFacts): string {
+  const energyCredits =
+    fuelCost && costRates?.status === 'available'
+      ? listEnergyNames(fuelCost).map(name => costRates.data.sources[name])
+      : [];
+  const sectionCredits = [insurance, maintenance].filter(
+    section => section?.status === 'available',
+  );
+  return [...energyCredits, ...sectionCredits].map(describeCredit).join('\n');
+}
+
+export function createRunningCostsBlock(facts: ReportFacts): Block {
+  const { fuelCost, insuranceQuote, firstYearMaintenanceCost, enteredMileage } = facts;
   const basis = enteredMileage === null ? 'Estimates at an assumed mileage' : 'Estimates';
   return stackBlocks([
     createHeading('First-year running costs', `${basis}, without depreciation or interest`),
     createFigureRow([
-      { label: 'Fuel or charging', value: formatCost(firstYearCosts.fuel) },
-      { label: 'Insurance', value: formatCost(firstYearCosts.insurance) },
-      { label: 'Maintenance and repairs', value: formatCost(firstYearCosts.maintenance) },
+      { label: 'Fuel or charging', value: formatCost(fuelCost?.yearly?.total) },
+      {
+        label: insuranceQuote ? `Insurance, ${insuranceQuote.level} coverage` : 'Insurance',
+        value: formatCost(insuranceQuote && insuranceQuote.monthly * 12),
+      },
+      { label: 'Maintenance and repairs', value: formatCost(firstYearMaintenanceCost) },
     ]),
-    createParagraph(
-      describeCredits([sections.costRates, sections.insurance, sections.maintenance]),
-      'caption',
-    ),
+    createParagraph(fuelCost?.yearly ? describeFuelBasis(fuelCost) : null),
+    createParagraph(describeCostCredits(facts), 'caption'),
   ]);
 }

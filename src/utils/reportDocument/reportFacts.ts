@@ -1,7 +1,8 @@
-import type { Vehicle } from '../../services/api/generated/schema';
+import type { InsuranceQuote, Vehicle } from '../../services/api/generated/schema';
 import type { Section, SectionData } from '../../services/api/sectionTypes';
 import type { ChecklistProgress } from '../checklist/checklistProgress';
 import type { ResolvedFuelEconomy } from '../fuelEconomy';
+import type { FuelCost } from '../ownership/fuelCost';
 import type { WarrantyStatus } from '../ownership/warranty';
 
 export const SECTION_TITLES = {
@@ -37,7 +38,9 @@ export interface ReportFacts {
   sections: { [Name in PrintedSectionName]: PrintedSection<SectionData[Name]> };
   fuelEconomy: ResolvedFuelEconomy | null;
   warranty: WarrantyStatus | null;
-  /** Dollars. A null cost is unknown. */
-  firstYearCosts: Record<'fuel' | 'insurance' | 'maintenance', number | null>;
+  fuelCost: FuelCost | null;
+  insuranceQuote: InsuranceQuote | null;
+  /** Dollars. */
+  firstYearMaintenanceCost: number | null;
   inspection: Omit<ChecklistProgress, 'problems'> & { problemTitles: string[] };
 }

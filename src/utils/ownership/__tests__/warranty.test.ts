@@ -1,6 +1,7 @@
 import type { WarrantyCoverage } from '../../../services/api/generated/schema';
 import { parseInServiceDate, resolveInServiceDate } from '../inServiceDate';
 import { getWarrantyStatus, type WarrantyUsage } from '../warranty';
+import { describeWarrantyStatus } from '../warrantyCopy';
 
 const NOW = new Date(2026, 5, 15, 12);
 const POWERTRAIN: WarrantyCoverage = {
@@ -59,6 +60,15 @@ test('corrosion coverage alone does not make the warranty active', () => {
   const corrosion: WarrantyCoverage = { ...POWERTRAIN, kind: 'corrosion', laterOwnerTerm: null };
 
   expect(getStatus({ mileage: 70_000 }, [POWERTRAIN, corrosion]).status).toBe('expired');
+});
+
+test.each<[Partial<WarrantyUsage>, string]>([
+  [{}, 'Powertrain coverage until Jun 2027 or 60,000 mi.'],
+  [{ mileage: 70_000, isMileageAssumed: true }, 'Some coverage may be left.'],
+  [{ mileage: 70_000 }, 'It has too many miles for repair coverage.'],
+  [{ now: new Date(2030, 0, 1) }, 'Repair coverage ended by Jun 2027.'],
+])('describes the usage %o as "%s"', (usage, expectedText) => {
+  expect(describeWarrantyStatus(getStatus(usage))).toBe(expectedText);
 });
 
 test.each([

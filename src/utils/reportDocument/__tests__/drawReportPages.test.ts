@@ -1,3 +1,4 @@
+import { STUB_COST_RATES } from '../../../../dev/stubApi/costRates';
 import { STUB_HEADER } from '../../../../dev/stubApi/fixtures';
 import { STUB_FUEL_ECONOMY } from '../../../../dev/stubApi/fuelEconomy';
 import { STUB_INVESTIGATIONS } from '../../../../dev/stubApi/investigations';
@@ -9,6 +10,7 @@ import { STUB_WARRANTY } from '../../../../dev/stubApi/warranty';
 import { listChecklistItems } from '../../checklist/buildChecklist';
 import type { Drawing } from '../../documents/drawing';
 import { resolveFuelEconomy } from '../../fuelEconomy';
+import { calculateFuelCost } from '../../ownership/fuelCost';
 import { getWarrantyStatus } from '../../ownership/warranty';
 import { drawReportPages } from '../createReportDocument';
 import { PRINTED_SECTION_NAMES, type ReportFacts } from '../reportFacts';
@@ -64,7 +66,14 @@ function buildMaximalFacts(recallCount: number): ReportFacts {
         now: NOW,
       },
     ),
-    firstYearCosts: { fuel: 1200, insurance: null, maintenance: 900 },
+    fuelCost: calculateFuelCost({
+      powertrain: 'plugInHybrid',
+      configuration: null,
+      energyPrices: STUB_COST_RATES.energyPrices,
+      inputs: { milesPerYear: 30_000, mpg: 38, kwhPer100Miles: 36, electricSharePct: 60 },
+    }),
+    insuranceQuote: null,
+    firstYearMaintenanceCost: 900,
     inspection: { itemCount: problemTitles.length, passCount: 0, uncheckedCount: 0, problemTitles },
   };
 }
@@ -115,6 +124,18 @@ test('counts the rows over a list limit', () => {
 
 test('prints a null cost as unknown', () => {
   expect(drawReportText(buildMaximalFacts(1))).toContain('Insurance Unknown');
+});
+
+test('states the yearly miles behind the fuel cost', () => {
+  expect(drawReportText(buildMaximalFacts(1))).toContain('30,000 mi a year');
+});
+
+test('names the coverage level of the premium', () => {
+  const insuranceQuote = { level: 'liability' as const, monthly: 100, monthlyByYear: [] };
+
+  expect(drawReportText({ ...buildMaximalFacts(1), insuranceQuote })).toContain(
+    'Insurance, liability coverage $1,200',
+  );
 });
 
 test('names a failed recalls section instead of printing a count', () => {

@@ -1,7 +1,7 @@
 import type { FuelGrade } from '../../services/api/generated/schema';
-import { formatDollarsAndCents, formatMiles, joinDetails } from '../../utils/format';
-import { formatDecimal } from '../../utils/ownership/formatOwnership';
-import type { FuelCost } from '../../utils/ownership/fuelCost';
+import { formatDollarsAndCents, formatMiles, joinDetails } from '../format';
+import { formatDecimal } from './formatOwnership';
+import type { FuelCost } from './fuelCost';
 
 const GRADE_LABELS: Record<FuelGrade, string> = {
   regular: 'Regular',
