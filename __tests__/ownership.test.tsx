@@ -100,5 +100,5 @@ test('an entered maintenance budget replaces the leading estimate', async () => 
 
   await enterText('Your yearly budget', '1234');
 
-  expect(screen.getByText('$6,170')).toBeOnTheScreen();
+  expect(await screen.findByText('$6,170')).toBeOnTheScreen();
 });

@@ -26,11 +26,11 @@ test('acceptance check 6: $27,000 financed costs $521.99 a month', async ({ app 
   await expect(summary).toContainText('$521.99');
 });
 
-test('California’s rule finances $27,300 at $527.79 a month', async ({ app, page }) => {
+test("California's rule finances $27,300 at $527.79 a month", async ({ app, page }) => {
   const summary = await enterPayment(app, '94103');
   await expect(summary).toContainText('$521.99');
 
-  await page.getByRole('switch', { name: 'Use California’s rule' }).click();
+  await page.getByRole('switch', { name: "Use California's rule" }).click();
 
   await expect(summary).toContainText('$27,300');
   await expect(summary).toContainText('$527.79');

@@ -2,6 +2,8 @@ import type { AppDriver } from '../support/AppDriver';
 import { expect, SAMPLE_VINS, test } from '../support/test';
 import { captureFullScreen, captureScreen } from './capture';
 
+/** Holds the tallest card with large text. */
+const CARD_VIEWPORT_HEIGHT = 1000;
 const TAB_NAMES = ['Payment', 'Insurance', 'Maintenance', 'Warranty', 'Total cost'];
 const MODULE_KEYS = [
   'ownershipCost',
@@ -20,6 +22,8 @@ async function openReport(app: AppDriver, vin: string, zip?: string) {
 }
 
 async function captureCards(app: AppDriver, name: string) {
+  const viewport = await app.page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
+  await app.page.setViewportSize({ ...viewport, height: CARD_VIEWPORT_HEIGHT });
   for (const moduleKey of MODULE_KEYS) {
     const card = await app.scrollToCard(moduleKey);
     await expect(card.getByRole('progressbar')).toHaveCount(0);
@@ -28,6 +32,7 @@ async function captureCards(app: AppDriver, name: string) {
       style: '[data-testid="dev-overlay"] { display: none }',
     });
   }
+  await app.page.setViewportSize(viewport);
 }
 
 async function captureTabs(app: AppDriver, name: string, tabNames = TAB_NAMES) {

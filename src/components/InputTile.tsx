@@ -60,7 +60,7 @@ export function InputTile({
   return (
     <Touchable aria-label={`${label}: ${spokenValue}`} onPress={onPress} style={inputTileSurface}>
       <InputTileLabel label={label} isEmpty={value === null} />
-      <Row wrap align="baseline" gap={6} rowGap={0}>
+      <Row wrap align="baseline" justify="space-between" gap={6} rowGap={0}>
         <Text
           numberOfLines={isNumeric ? 1 : 3}
           adjustsFontSizeToFit={isNumeric}

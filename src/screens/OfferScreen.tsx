@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { ChipGroup } from '../components/ChipGroup';
 import { ChoiceChip } from '../components/ChoiceChip';
-import { HorizontalScroll } from '../components/HorizontalScroll';
 import { BuyerGuide } from '../components/offer/BuyerGuide';
 import { SellerGuide } from '../components/offer/SellerGuide';
 import { VehicleScreen } from '../components/report/VehicleScreen';
@@ -27,7 +27,7 @@ export function OfferScreen({ route }: StackScreenProps<'Offer'>): ReactElement 
       {vehicle => (
         <ScreenScroll testID="offer" onRefresh={refreshReport}>
           <View role="radiogroup" aria-label="Who is selling">
-            <HorizontalScroll>
+            <ChipGroup>
               {SELLER_OPTIONS.map(({ value, label }) => (
                 <ChoiceChip
                   key={value}
@@ -36,7 +36,7 @@ export function OfferScreen({ route }: StackScreenProps<'Offer'>): ReactElement 
                   onPress={() => setSeller(value)}
                 />
               ))}
-            </HorizontalScroll>
+            </ChipGroup>
           </View>
           {seller === 'user' ? (
             <SellerGuide vehicle={vehicle} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSections } from '../../hooks/useSections';
+import { Caption } from '../Caption';
 import { SourceNote } from '../report/SourceNote';
-import { Text } from '../Text';
 
 const MISSING_REASONS = {
   loading: 'are still loading',
@@ -27,9 +27,9 @@ export function EvidenceSource({ vin }: EvidenceSourceProps): ReactElement {
           .map(({ name }) => name);
         return (
           names.length > 0 && (
-            <Text key={status} preset="small" color="foregroundMuted">
+            <Caption key={status}>
               The {names.join(' and ')} records {reason}, so this list doesn't reflect them.
-            </Text>
+            </Caption>
           )
         );
       })}

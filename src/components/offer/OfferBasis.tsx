@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { describeSearchArea, getMarketValues } from '../../utils/market/marketValues';
+import { Caption } from '../Caption';
 import { Column } from '../Column';
 import { EstimateNote } from '../market/EstimateNote';
 import type { ModuleCardProps } from '../report/defineModule';
-import { Text } from '../Text';
 
 /** Names the mileage and the listings that the prices above it rest on. */
 export function OfferBasis({ market }: Pick<ModuleCardProps<'market'>, 'market'>): ReactElement {
   return (
     <Column gap={0}>
       <EstimateNote market={market} />
-      <Text preset="small" color="foregroundMuted">
+      <Caption>
         {getMarketValues(market).scope === 'local'
           ? `From ${describeSearchArea(market)}`
           : 'From national listings: not enough local data'}
-      </Text>
+      </Caption>
     </Column>
   );
 }

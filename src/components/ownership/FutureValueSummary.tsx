@@ -27,7 +27,7 @@ function describeEquity(range: MonthRange | null): string {
     range.lastMonth === PROJECTION_MONTH_COUNT
       ? 'past year 5'
       : `until month ${range.lastMonth + 1}`;
-  return `You’d owe more than it’s worth${start} ${end}.`;
+  return `You'd owe more than it's worth${start} ${end}.`;
 }
 
 export function FutureValueSummary({ vehicle: { vin } }: ModuleCardProps): ReactElement {

@@ -10,7 +10,7 @@ import { Row } from '../Row';
 import { ScreenScroll } from '../ScreenScroll';
 import { SectionHeading } from '../SectionHeading';
 import { CoverageOption } from './CoverageOption';
-import { InsuranceSummary } from './InsuranceSummary';
+import { InsuranceFigures } from './InsuranceFigures';
 import { INSURANCE_METHOD } from './methods';
 import { OwnershipField } from './OwnershipField';
 import type { OwnershipTabProps } from './OwnershipTabProps';
@@ -26,7 +26,7 @@ export function InsuranceTab({ vehicle }: OwnershipTabProps): ReactElement {
         {({ insurance }) => (
           <>
             <Card>
-              <InsuranceSummary vehicle={vehicle} insurance={insurance} />
+              <InsuranceFigures vehicle={vehicle} insurance={insurance} />
             </Card>
             <SectionHeading title="Coverage level" />
             <Column role="radiogroup">

@@ -66,7 +66,7 @@ export function MaintenanceTab({ vehicle: { vin, displayMake } }: OwnershipTabPr
               </Row>
               <SectionHeading title="Coming up" />
               <Note>
-                A typical schedule, not {displayMake}’s own. Check the owner’s manual and ask for
+                A typical schedule, not {displayMake}'s own. Check the owner's manual and ask for
                 service records.
               </Note>
               <Card>

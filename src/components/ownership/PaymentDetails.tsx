@@ -36,7 +36,7 @@ export function PaymentDetails({ vin, plan, stateName }: PaymentDetailsProps): R
           <OwnershipToggle
             vin={vin}
             name="usesStateTaxRule"
-            label={`Use ${stateName}’s rule`}
+            label={`Use ${stateName}'s rule`}
             caption={describeTaxLimits(stateName, stateTaxLimits)}
           />
           <StatStrip

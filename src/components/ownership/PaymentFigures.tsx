@@ -29,7 +29,7 @@ export function PaymentFigures({ payment, comparison }: PaymentFiguresProps): Re
       {excessInput && <Caption color="warning">{EXCESS_WARNINGS[excessInput]}</Caption>}
       {comparison && comparison.state.monthlyPayment !== monthlyPayment && (
         <Caption color="warning">
-          {formatDollarsAndCents(comparison.state.monthlyPayment)} under your state’s tax rule
+          {formatDollarsAndCents(comparison.state.monthlyPayment)} under your state's tax rule
         </Caption>
       )}
     </Column>

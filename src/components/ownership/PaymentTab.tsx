@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTintStyle, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePayment } from '../../hooks/usePayment';
 import { useRefreshReport } from '../../hooks/useRefreshReport';
 import { formatList } from '../../utils/format';
@@ -25,23 +26,25 @@ export function PaymentTab({ vehicle: { vin } }: OwnershipTabProps): ReactElemen
     name => `“${OWNERSHIP_FIELDS[name].label}”`,
   );
   const isFormValid = invalidLabels.length === 0;
+  // A pinned result stays visible above the keyboard, but leaves a narrow screen no room for a field.
+  const isSummaryPinned = !useIsNarrow();
+  const summary = plan && (
+    <Card testID="payment-summary" style={[styles.summary, isSummaryPinned && styles.pinned]}>
+      {isFormValid && plan.payment ? (
+        <PaymentFigures payment={plan.payment} comparison={plan.comparison} />
+      ) : (
+        <Text preset="bodyBold" color={isFormValid ? 'foregroundMuted' : 'error'}>
+          {isFormValid ? 'Enter a price' : `Check ${formatList(invalidLabels)}`} to see the payment.
+        </Text>
+      )}
+    </Card>
+  );
 
   return (
     <>
-      {/* Outside the scroll view, so that the result stays visible above the keyboard. */}
-      {plan && (
-        <Card testID="payment-summary" style={styles.summary}>
-          {isFormValid && plan.payment ? (
-            <PaymentFigures payment={plan.payment} comparison={plan.comparison} />
-          ) : (
-            <Text preset="bodyBold" color={isFormValid ? 'foregroundMuted' : 'error'}>
-              {isFormValid ? 'Enter a price' : `Check ${formatList(invalidLabels)}`} to see the
-              payment.
-            </Text>
-          )}
-        </Card>
-      )}
+      {isSummaryPinned && summary}
       <ScreenScroll onRefresh={useRefreshReport(vin)}>
+        {!isSummaryPinned && summary}
         <DetailSection hasOwnSource vin={vin} sections={['costRates']} title="Payment">
           {({ costRates }) =>
             plan && (
@@ -73,8 +76,7 @@ const styles = StyleSheet.create({
     ...getTintStyle('accent'),
     justifyContent: 'center',
     minHeight: 81,
-    marginHorizontal: spacing.screen,
-    marginBottom: spacing.gap,
     paddingVertical: 12,
   },
+  pinned: { marginHorizontal: spacing.screen, marginBottom: spacing.gap },
 });

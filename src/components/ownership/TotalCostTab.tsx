@@ -53,7 +53,7 @@ export function TotalCostTab({ vehicle, moduleKey }: OwnershipTabProps): ReactEl
               <OwnershipToggle
                 vin={vin}
                 name="isCashPurchase"
-                label="I’m paying cash"
+                label="I'm paying cash"
                 caption="Leaves out the loan and its interest."
               />
             </Card>

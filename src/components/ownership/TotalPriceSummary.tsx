@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useOwnershipInputs } from '../../hooks/useOwnershipInputs';
 import { formatDollars } from '../../utils/format';
 import { formatPercent } from '../../utils/ownership/formatOwnership';
+import { roundToCents } from '../../utils/ownership/loan';
 import type { Payment } from '../../utils/ownership/payment';
 import type { PaymentPlan } from '../../utils/ownership/paymentPlan';
 import { Figure } from '../Figure';
@@ -20,6 +21,8 @@ export function TotalPriceSummary({
   priceSource,
 }: TotalPriceSummaryProps): ReactElement {
   const { fees = null } = useOwnershipInputs(vin, ['fees']);
+  const { price, tradeIn, taxPct } = payment.input;
+  const hasTradeInCredit = tradeIn > 0 && payment.tax < roundToCents((price * taxPct) / 100);
   return (
     <>
       <Figure
@@ -31,10 +34,10 @@ export function TotalPriceSummary({
           {
             label: PRICE_SOURCE_LABELS[priceSource ?? 'entered'],
             tone: 'accent',
-            amount: payment.input.price,
+            amount: price,
           },
           {
-            label: `Tax at ${formatPercent(payment.input.taxPct)}`,
+            label: `Tax at ${formatPercent(taxPct)}${hasTradeInCredit ? ', after trade-in' : ''}`,
             tone: 'warning',
             amount: payment.tax,
           },

@@ -43,15 +43,15 @@ export function WarrantyTab({ vehicle }: OwnershipTabProps): ReactElement {
                 </Row>
               )}
               {warrantyStatus.inServiceDate.source === 'feed' && (
-                <Note preset="small">The in-service date comes from a dealer’s listing.</Note>
+                <Note preset="small">The in-service date comes from a dealer's listing.</Note>
               )}
               {warranty.coverages.some(({ laterOwnerTerm }) => laterOwnerTerm) && (
                 <Card>
                   <OwnershipToggle
                     vin={vin}
                     name="isFirstOwner"
-                    label="I’m the first owner"
-                    caption={`${displayMake}’s powertrain coverage is longer for whoever buys it new.`}
+                    label="I'm the first owner"
+                    caption={`${displayMake}'s powertrain coverage is longer for whoever buys it new.`}
                   />
                 </Card>
               )}

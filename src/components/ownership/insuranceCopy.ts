@@ -1,4 +1,4 @@
-import type { CoverageLevel, Insurance } from '../../services/api/generated/schema';
+import type { CoverageLevel } from '../../services/api/generated/schema';
 
 export const COVERAGE_LEVELS: Record<CoverageLevel, { label: string; description: string }> = {
   liability: {
@@ -16,7 +16,3 @@ export const COVERAGE_LEVELS: Record<CoverageLevel, { label: string; description
     description: 'Everything in Standard, with higher liability limits and a lower deductible.',
   },
 };
-
-export function describeInsuranceBasis({ stateName }: Insurance): string {
-  return `Estimated from ${stateName ?? 'national'} averages, not a quote.`;
-}

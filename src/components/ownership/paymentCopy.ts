@@ -10,5 +10,5 @@ export const PRICE_SOURCE_LABELS = {
 export function describeStartingTaxRate({ stateName }: CostRates): string {
   return stateName === null
     ? 'We have no tax rate for your area, so the starting rate is a national average.'
-    : `The starting rate is ${stateName}’s and leaves out any local tax.`;
+    : `The starting rate is ${stateName}'s and leaves out any local tax.`;
 }

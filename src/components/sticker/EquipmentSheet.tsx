@@ -4,11 +4,18 @@ import type { Vehicle } from '../../services/api/generated/schema';
 import { listEquipmentOptions, resolveEquipmentName } from '../../utils/sticker/equipment';
 import { Button } from '../Button';
 import { Column } from '../Column';
+import { RadioRow } from '../RadioRow';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
-import { EquipmentRow } from './EquipmentRow';
 
 const MAX_ITEM_COUNT = API_LIMITS.StickerDraft.equipment.maxItems;
+const AVAILABILITY_LABELS = { standard: 'Standard', optional: 'Optional' };
+
+/** Returns null for equipment that the maker did not report. */
+function describeAvailability({ safetyFeatures }: Vehicle, name: string): string | null {
+  const feature = safetyFeatures.find(candidate => candidate.name === name);
+  return feature ? AVAILABILITY_LABELS[feature.availability] : null;
+}
 
 interface EquipmentSheetProps {
   vehicle: Vehicle;
@@ -67,15 +74,14 @@ export function EquipmentSheet({
           <Button isCompact label="Add" disabled={typedName === ''} onPress={addTypedItem} />
         }
       />
-      <Column gap={0}>
+      <Column gap={4}>
         {options.map(name => (
-          <EquipmentRow
+          <RadioRow
             key={name}
-            name={name}
-            availability={
-              vehicle.safetyFeatures.find(feature => feature.name === name)?.availability
-            }
-            isChecked={selectedNames.includes(name)}
+            role="checkbox"
+            label={name}
+            caption={describeAvailability(vehicle, name)}
+            isSelected={selectedNames.includes(name)}
             disabled={!canCheckMore && !selectedNames.includes(name)}
             onPress={() => toggleItem(name)}
           />

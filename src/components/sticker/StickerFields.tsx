@@ -6,9 +6,9 @@ import { InputTile } from '../InputTile';
 import type { ModuleCardProps } from '../report/defineModule';
 import { AskingPriceTile, MileageTile } from '../report/ReportInputTiles';
 import { Row } from '../Row';
+import { TextTile } from '../TextTile';
 import { EquipmentSheet } from './EquipmentSheet';
 import { PriceHint } from './PriceHint';
-import { TextTile } from '../TextTile';
 import { useStickerDraft } from './useStickerDraft';
 
 export function StickerFields({ vehicle }: ModuleCardProps): ReactElement {

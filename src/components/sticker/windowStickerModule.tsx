@@ -17,9 +17,7 @@ function WindowStickerCard({ vehicle }: ModuleCardProps): ReactElement {
       </View>
       <Column fill gap={4}>
         <Text preset="screenTitle">Selling it?</Text>
-        <Text color="foregroundMuted">
-          Print a one-page sign with your price, the specs and the ratings, or share it as a PDF.
-        </Text>
+        <Text color="foregroundMuted">Print a sign with your price, specs and ratings.</Text>
       </Column>
     </Row>
   );

@@ -49,5 +49,5 @@ export function describeTaxLimits(
   if (maxTax !== null) return `${stateName} caps the tax at ${formatDollars(maxTax)}.`;
   return maxTradeInCredit
     ? `${stateName} gives tax credit for only the first ${formatDollars(maxTradeInCredit)} of a trade-in.`
-    : `${stateName} taxes this vehicle’s full price, with no credit for a trade-in.`;
+    : `${stateName} taxes this vehicle's full price, with no credit for a trade-in.`;
 }

@@ -70,7 +70,7 @@ export function describeWarrantyStatus({
     return `${WARRANTY_KINDS[kind].label} coverage until ${formatDate(endTime, 'monthAndYear')}${mileageLimit}.`;
   }
   if (coverages.length === 0) {
-    return 'We don’t have this vehicle’s warranty terms. A dealer can look them up by VIN.';
+    return "We don't have this vehicle's warranty terms. A dealer can look them up by VIN.";
   }
   if (status === 'unknown') return 'Some coverage may be left.';
 

@@ -57,7 +57,7 @@ function describeCostCredits({
   const sectionCredits = [insurance, maintenance].filter(
     section => section?.status === 'available',
   );
-  return [...energyCredits, ...sectionCredits].map(describeCredit).join('\n');
+  return [...energyCredits, ...sectionCredits].map(describeCredit).join('; ');
 }
 
 export function createRunningCostsBlock(facts: ReportFacts): Block {

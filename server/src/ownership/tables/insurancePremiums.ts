@@ -6,7 +6,7 @@ export type Premiums = [liability: number, collision: number, comprehensive: num
 export const PREMIUM_INFLATION_FACTOR = 1.185;
 
 export const PREMIUMS_SOURCE = {
-  source: 'Regulators’ 2023 premiums, plus inflation',
+  source: 'Regulator data plus inflation',
   asOf: '2026-08',
 };
 

@@ -93,7 +93,7 @@ export const STATE_TAX_RULES: Record<StateCode, StateTaxRule> = {
   TX: { ratePct: 6.25 },
   UT: { ratePct: 4.85 },
   VT: { ratePct: 6 },
-  VA: { ratePct: 4.15, tradeInCredit: 'none', note: 'Virginia’s minimum tax is $75.' },
+  VA: { ratePct: 4.15, tradeInCredit: 'none', note: "Virginia's minimum tax is $75." },
   WA: { ratePct: 7 },
   WV: { ratePct: 6 },
   WI: { ratePct: 5 },

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useInsuranceQuote } from '../../hooks/useInsuranceQuote';
 import { useOwnershipInputs } from '../../hooks/useOwnershipInputs';
 import { formatDollars } from '../../utils/format';
-import { BarRow } from '../charts/BarRow';
+import { Column } from '../Column';
 import type { ModuleCardProps } from '../report/defineModule';
 import { Caption } from '../Caption';
 import { FigurePair } from '../FigurePair';
-import { COVERAGE_LEVELS, describeInsuranceBasis } from './insuranceCopy';
+import { COVERAGE_LEVELS } from './insuranceCopy';
 
-export function InsuranceSummary({
+export function InsuranceFigures({
   vehicle: { vin },
   insurance,
 }: ModuleCardProps<'insurance'>): ReactElement | null {
@@ -18,9 +18,9 @@ export function InsuranceSummary({
 
   const isEstimate = monthlyPremium === undefined;
   const premium = monthlyPremium ?? quote.monthly;
-  const maxPremium = Math.max(...insurance.quotes.map(({ monthly }) => monthly));
+  const area = insurance.stateName ?? 'national';
   return (
-    <>
+    <Column gap={2}>
       <FigurePair
         label={isEstimate ? `${COVERAGE_LEVELS[quote.level].label} coverage` : 'Your quote'}
         value={formatDollars(premium)}
@@ -28,16 +28,11 @@ export function InsuranceSummary({
         sideLabel="A year"
         sideValue={formatDollars(premium * 12)}
       />
-      {insurance.quotes.map(({ level, monthly }) => (
-        <BarRow
-          key={level}
-          label={COVERAGE_LEVELS[level].label}
-          value={formatDollars(monthly)}
-          fraction={monthly / maxPremium}
-          tone={isEstimate && level === quote.level ? 'chartViolet' : 'neutral'}
-        />
-      ))}
-      <Caption>{describeInsuranceBasis(insurance)}</Caption>
-    </>
+      <Caption>
+        {isEstimate
+          ? `Estimated from ${area} averages, not a quote.`
+          : `The estimates below are from ${area} averages.`}
+      </Caption>
+    </Column>
   );
 }
