@@ -5,6 +5,7 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ComparedVehicleCard } from '../components/compare/ComparedVehicleCard';
 import { ComparisonTable } from '../components/compare/ComparisonTable';
+import { type MethodParagraph, MethodRow } from '../components/MethodRow';
 import { Note } from '../components/Note';
 import { AsOfBanner } from '../components/report/OfflineBanner';
 import { Row } from '../components/Row';
@@ -16,6 +17,17 @@ import { useComparison } from '../hooks/useComparison';
 import { useRefreshReport } from '../hooks/useRefreshReport';
 import type { StackScreenProps } from '../navigation/routes';
 import { MAX_COMPARED_COUNT } from '../utils/compare/ComparedVehicle';
+
+const COMPARISON_METHOD: MethodParagraph[] = [
+  {
+    heading: 'The best figure',
+    text: "The best figure in a row is marked. Ties, unknowns and unlike figures, such as MPG and MPGe, aren't ranked. Neither are complaints: a model that sold more gets more.",
+  },
+  {
+    heading: 'Sources',
+    text: 'Cost a month is our estimate, averaged over five years. Economy is from EPA. Ratings, recalls and complaints are from NHTSA, for the model year. Each report gives its sources and their dates.',
+  },
+];
 
 export function CompareScreen({ route }: StackScreenProps<'Compare'>): ReactElement {
   const { vins } = route.params;
@@ -43,14 +55,9 @@ export function CompareScreen({ route }: StackScreenProps<'Compare'>): ReactElem
         )}
         <ComparisonTable vins={vins} rows={rows} isCompact={isCompact} />
         <Note preset="small">
-          The best figure in a row is marked. Ties, unknowns and unlike figures, such as MPG and
-          MPGe, aren't ranked. Neither are complaints: a model that sold more gets more.
+          Values and costs are estimates. Tap a vehicle to enter its price and mileage.
         </Note>
-        <Note preset="small">
-          Values and five-year costs are estimates. Economy is from EPA. Ratings, recalls and
-          complaints are from NHTSA, for the model year. Tap a vehicle for its sources or to enter
-          its price and mileage.
-        </Note>
+        <MethodRow title="How we compare" paragraphs={COMPARISON_METHOD} />
       </ScreenScroll>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { InvestigationsDetail } from '../components/safety/InvestigationsDetail'
 import { RatingsDetail } from '../components/safety/RatingsDetail';
 import { RecallCheckButton } from '../components/safety/RecallCheckButton';
 import { RecallsDetail } from '../components/safety/RecallsDetail';
-import { SafetyEquipmentTable } from '../components/safety/SafetyEquipmentTable';
+import { SafetyEquipmentDetail } from '../components/safety/SafetyEquipmentDetail';
 import { useSectionData } from '../hooks/useSections';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -63,7 +63,7 @@ export function SafetyScreen({ route }: StackScreenProps<'Safety'>): ReactElemen
                 {({ investigations }) => <InvestigationsDetail {...investigations} />}
               </DetailSection>
             ),
-            safetyEquipment: <SafetyEquipmentTable vehicle={vehicle} />,
+            safetyEquipment: <SafetyEquipmentDetail vehicle={vehicle} />,
           }}
         />
       )}

@@ -11,7 +11,7 @@ import { Text } from '../Text';
 const RADIUS = 44;
 const DIAMETER = RADIUS * 2;
 
-export interface DonutSlice {
+interface DonutSlice {
   label: string;
   count: number;
   tone: ColorName;

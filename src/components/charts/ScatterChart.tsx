@@ -8,7 +8,7 @@ import { ChartMarker, type Marker } from './ChartMarker';
 import { type ChartPoint, createPlot, type Plot } from './createPlot';
 
 /** A point of a trend line, with the edges of the band around it. */
-export interface TrendPoint extends ChartPoint {
+interface TrendPoint extends ChartPoint {
   yLow: number;
   yHigh: number;
 }

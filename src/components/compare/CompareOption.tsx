@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useVehicleImage } from '../../hooks/useVehicleImage';
 import { RadioRow, type RadioRowProps } from '../RadioRow';
 import { VehicleImage } from '../vehicle/VehicleImage';
@@ -11,11 +12,12 @@ interface CompareOptionProps extends RadioRowProps {
 
 export function CompareOption({ vin, ...rowProps }: CompareOptionProps): ReactElement {
   const image = useVehicleImage(vin);
+  const isNarrow = useIsNarrow();
   return (
     <RadioRow
       role="checkbox"
       caption={vin}
-      leading={<VehicleImage {...image} style={styles.image} />}
+      leading={!isNarrow && <VehicleImage {...image} style={styles.image} />}
       {...rowProps}
     />
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useReportInput } from '../../hooks/useReportInput';
 import { useVehicleImage } from '../../hooks/useVehicleImage';
 import { formatMiles, formatOptional } from '../../utils/format';
@@ -23,6 +24,8 @@ export function ComparedVehicleCard({ vin, isCompact }: ComparedVehicleCardProps
   const title = useColumnTitle(vin);
   const image = useVehicleImage(vin);
   const [mileage] = useReportInput(vin, 'mileage');
+  // The card is sticky, so on a small screen its image would cover most of the table.
+  const isNarrow = useIsNarrow();
 
   return (
     <Touchable
@@ -30,15 +33,14 @@ export function ComparedVehicleCard({ vin, isCompact }: ComparedVehicleCardProps
       onPress={() => navigation.navigate('Report', { vin })}
       style={styles.card}
     >
-      <VehicleImage {...image} style={styles.image} />
+      {!isNarrow && <VehicleImage {...image} style={styles.image} />}
       <Column gap={0} style={[styles.content, isCompact && styles.compactContent]}>
-        <Text preset={isCompact ? 'smallBold' : 'cardTitle'} numberOfLines={2}>
+        <Text preset={isCompact ? 'smallBold' : 'cardTitle'} numberOfLines={3}>
           {title}
         </Text>
         <Text
-          preset={isCompact ? 'footnote' : 'caption'}
+          preset={isCompact ? 'small' : 'caption'}
           color={mileage === null ? 'accent' : 'foregroundMuted'}
-          numberOfLines={1}
         >
           {formatOptional(mileage, formatMiles) ?? 'Add miles'}
         </Text>

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, getTintStyle, radii } from '../../constants/theme';
+import { colors, getTintStyle, MAX_FONT_SCALE, radii } from '../../constants/theme';
 import type { ComparisonCell } from '../../utils/compare/ranking';
 import { Caption } from '../Caption';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { useColumnTitle } from './useColumnTitle';
+
+/** "depreciation" and "$139,990" fit a third of a 320-point screen up to this text scale. */
+const MAX_COMPACT_FONT_SCALE = 1.15;
 
 interface ComparisonFigureProps {
   vin: string;
@@ -33,6 +36,7 @@ export function ComparisonFigure({
 
   const { text, note } = cell;
   const description = [text, note, isBest && 'best'].filter(Boolean).join(', ');
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   const plainColor = text === null ? 'foregroundMuted' : 'foreground';
   return (
     <View
@@ -44,10 +48,15 @@ export function ComparisonFigure({
         preset={isCompact ? 'numericSmall' : 'numeric'}
         color={isBest ? 'success' : plainColor}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
       >
         {text ?? '–'}
       </Text>
-      {Boolean(note) && <Caption align="center">{note}</Caption>}
+      {Boolean(note) && (
+        <Caption align="center" maxFontSizeMultiplier={maxFontScale}>
+          {note}
+        </Caption>
+      )}
     </View>
   );
 }

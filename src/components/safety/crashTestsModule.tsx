@@ -16,7 +16,7 @@ function CrashTestsCard({ safetyRatings }: ModuleCardProps<'safetyRatings'>): Re
       <Text preset="overline" color="foregroundMuted">
         {variants.length > 0
           ? `Lowest scores of ${variants.length} versions`
-          : 'Lowest score for each seat'}
+          : 'Lowest score per seat'}
       </Text>
       <SeatDiagram crashTests={crashTests} />
       {safetyRatings.isPre2011 && <Caption>Tests before 2011 were easier.</Caption>}

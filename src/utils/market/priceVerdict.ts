@@ -2,7 +2,7 @@ import type { Tone } from '../../constants/theme';
 import type { Market } from '../../services/api/generated/schema';
 import { getMarketValues, type ValueScope } from './marketValues';
 
-export type PriceRating = 'unusuallyLow' | 'great' | 'good' | 'fair' | 'high';
+type PriceRating = 'unusuallyLow' | 'great' | 'good' | 'fair' | 'high';
 
 /** The upper limit of each rating's score. The likely range spans the scores −2 to 2. */
 export const SCORE_LIMITS = { unusuallyLow: -4, great: -1.5, good: -0.5, fair: 1 } as const;

@@ -1,7 +1,7 @@
 import type { Tone } from '../../constants/theme';
 import type { Investigation } from '../../services/api/generated/schema';
 
-export type InvestigationOutcome = 'open' | 'recalled' | 'closed';
+type InvestigationOutcome = 'open' | 'recalled' | 'closed';
 
 export const INVESTIGATION_OUTCOMES: Record<InvestigationOutcome, { label: string; tone: Tone }> = {
   open: { label: 'Still open', tone: 'warning' },

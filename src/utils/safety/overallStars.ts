@@ -1,6 +1,6 @@
 import type { RatedVariant, SafetyRatings } from '../../services/api/generated/schema';
 
-export interface OverallStars {
+interface OverallStars {
   /** "5" or "4–5" */
   text: string;
   range: [minimum: number, maximum: number];

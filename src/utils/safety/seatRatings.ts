@@ -2,7 +2,7 @@ import type { CrashTest } from '../../services/api/generated/schema';
 
 export type Seat = 'driver' | 'frontPassenger' | 'rearPassenger';
 
-export interface SeatRating {
+interface SeatRating {
   seat: Seat;
   label: string;
   /** Null when no test rates the seat. */

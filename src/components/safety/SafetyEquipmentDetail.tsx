@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Vehicle } from '../../services/api/generated/schema';
-import { Column } from '../Column';
+import { Card } from '../Card';
 import { DecodeSourceNote } from '../decode/DecodeSourceNote';
-import { DetailTable } from '../DetailTable';
-import { SectionHeading } from '../SectionHeading';
 import { Note } from '../Note';
+import { SectionHeading } from '../SectionHeading';
+import { Text } from '../Text';
+import { NO_FEATURES_MESSAGE, SafetyFeatureList } from './SafetyFeatureList';
 
 const CATEGORY_LABELS: Record<Vehicle['safetyFeatures'][number]['category'], string> = {
   driverAssistance: 'Driver assistance',
@@ -12,11 +13,11 @@ const CATEGORY_LABELS: Record<Vehicle['safetyFeatures'][number]['category'], str
   control: 'Braking and control',
 };
 
-interface SafetyEquipmentTableProps {
+interface SafetyEquipmentDetailProps {
   vehicle: Vehicle;
 }
 
-export function SafetyEquipmentTable({ vehicle }: SafetyEquipmentTableProps): ReactElement {
+export function SafetyEquipmentDetail({ vehicle }: SafetyEquipmentDetailProps): ReactElement {
   const { safetyFeatures } = vehicle;
   const categories = [...new Set(safetyFeatures.map(feature => feature.category))];
   return (
@@ -24,21 +25,18 @@ export function SafetyEquipmentTable({ vehicle }: SafetyEquipmentTableProps): Re
       <SectionHeading title="Safety equipment" />
       <Note>
         {safetyFeatures.length === 0
-          ? "The maker didn't report safety equipment for this VIN."
+          ? NO_FEATURES_MESSAGE
           : "The maker's own list, which may be incomplete. Check optional items in person."}
       </Note>
       {categories.map(category => (
-        <Column key={category} gap={8}>
-          <Note preset="overline">{CATEGORY_LABELS[category]}</Note>
-          <DetailTable
-            rows={safetyFeatures
-              .filter(feature => feature.category === category)
-              .map(({ name, availability }) => ({
-                label: name,
-                value: availability === 'standard' ? 'Standard' : 'Optional',
-              }))}
+        <Card key={category}>
+          <Text role="heading" preset="overline" color="foregroundMuted">
+            {CATEGORY_LABELS[category]}
+          </Text>
+          <SafetyFeatureList
+            features={safetyFeatures.filter(feature => feature.category === category)}
           />
-        </Column>
+        </Card>
       ))}
       <DecodeSourceNote vin={vehicle.vin} />
     </>
