@@ -1,32 +1,26 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from './Column';
-import { Row } from './Row';
 import { Text } from './Text';
 
 interface TabHeadingProps {
   title: string;
   overline?: string;
-  /** A control at the trailing edge. */
-  action?: ReactNode;
 }
 
 /** The headline at the top of a tab. */
-export function TabHeading({ title, overline, action }: TabHeadingProps): ReactElement {
+export function TabHeading({ title, overline }: TabHeadingProps): ReactElement {
   return (
-    <Row align="flex-end" style={styles.heading}>
-      <Column fill gap={6}>
-        {overline !== undefined && (
-          <Text preset="overline" color="foregroundMuted">
-            {overline}
-          </Text>
-        )}
-        <Text role="heading" preset="headline">
-          {title}
+    <Column gap={6} style={styles.heading}>
+      {overline !== undefined && (
+        <Text preset="overline" color="foregroundMuted">
+          {overline}
         </Text>
-      </Column>
-      {action}
-    </Row>
+      )}
+      <Text role="heading" preset="headline">
+        {title}
+      </Text>
+    </Column>
   );
 }
 

@@ -7,7 +7,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   label: string;
   /** Leaves `label` to screen readers, where a heading already names the field. */
   isLabelHidden?: boolean;
