@@ -21,7 +21,9 @@ export function buildVehicle({
   values,
 }: VpicVehicle): VehicleDescription {
   const names = { make, model, trim: getText(values, 'trim'), series: getText(values, 'series') };
-  const displayModel = formatModel(names);
+  const body = describeBody(values);
+  // vPIC repeats the make as the model of many trailers.
+  const displayModel = (model.toUpperCase() === make && body.bodyStyle) || formatModel(names);
   const fuel = describeFuel(names, values);
   return {
     year,
@@ -29,7 +31,7 @@ export function buildVehicle({
     displayMake: formatMake(names),
     displayModel,
     displayTrim: formatTrim(names, displayModel),
-    ...describeBody(values),
+    ...body,
     ...describeEngine(fuel.powertrain, values),
     ...fuel,
     ...describeDriveline(values),

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-export const drivetrainSchema = z
+const drivetrainSchema = z
   .enum(['FWD', 'RWD', 'AWD', '4WD', '2WD'])
   .meta({ id: 'Drivetrain', description: '2WD means that no source names the driven axle.' });
 
-export const powertrainSchema = z
+const powertrainSchema = z
   .enum(['gasoline', 'diesel', 'hybrid', 'plugInHybrid', 'electric', 'fuelCell', 'other'])
   .meta({ id: 'Powertrain' });
 
-export const bodyTypeSchema = z
+const bodyTypeSchema = z
   .enum([
     'sedan',
     'coupe',
@@ -24,7 +24,7 @@ export const bodyTypeSchema = z
   ])
   .meta({ id: 'BodyType' });
 
-export const safetyFeatureSchema = z
+const safetyFeatureSchema = z
   .object({
     name: z.string(),
     category: z.enum(['driverAssistance', 'airbags', 'control']),

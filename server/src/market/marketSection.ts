@@ -53,7 +53,7 @@ export function createMarketReader(dependencies: ReportDependencies): SectionRea
 
     const { vehicle, location } = request;
     const isMileageAssumed = request.mileage === null;
-    const mileage = request.mileage ?? getTypicalMileage(vehicle.year, clock());
+    const mileage = request.mileage ?? getTypicalMileage(vehicle, clock());
     const values = calculateValues(snapshot, mileage);
     if (!values) {
       return {

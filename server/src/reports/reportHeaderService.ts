@@ -37,8 +37,8 @@ export function createReportHeaderService({
         vehicle,
         ...reports.requireDecodeSource(),
         ...getVehicleAppearance(listings, vehicle),
-        typicalMileage: getTypicalMileage(vehicle.year, clock()),
-        typicalMilesPerYear: getTypicalMilesPerYear(vehicle.year, clock()),
+        typicalMileage: getTypicalMileage(vehicle, clock()),
+        typicalMilesPerYear: getTypicalMilesPerYear(vehicle, clock()),
         inputs: reportInputs.getInputs(userId, vin),
         savedLabel: savedReports.findSavedLabel(userId, vin) ?? null,
       };

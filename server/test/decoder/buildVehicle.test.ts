@@ -31,6 +31,7 @@ test.each<[Fields, string]>([
   [{ model: 'PRIUS' }, 'Prius'],
   [{ model: 'RAV4 Prime (PHEV)' }, 'RAV4 Prime'],
   [{ make: 'POLESTAR', model: 'Polestar 2' }, '2'],
+  [{ make: 'ACME', model: 'Acme', bodyClass: 'Trailer' }, 'Trailer'],
   [{ model: 'LTD' }, 'LTD'],
   [{ model: 'Silverado', series: '1500 (1/2 Ton)' }, 'Silverado 1500'],
   [{ model: 'Sierra HD', series: '2500' }, 'Sierra 2500 HD'],

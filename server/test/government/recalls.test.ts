@@ -147,3 +147,19 @@ test('lists a campaign once when both its rows and its summary name the vehicle'
 
   expect(readData('recalls', recallsSchema)?.recalls).toHaveLength(1);
 });
+
+test("matches a motorcycle's model code", async () => {
+  const { importRecalls, readData } = await createGovernmentCatalog('Acme', ['Road Comet']);
+  await importRecalls([
+    { make: 'ACME', model: 'RCX' },
+    { make: 'ACME', model: 'RCXS', campaignNumber: '21V902000' },
+  ]);
+
+  expect(
+    readData('recalls', recallsSchema, {
+      model: 'Road Comet',
+      series: 'RCX',
+      bodyType: 'motorcycle',
+    })?.recalls,
+  ).toMatchObject([{ campaignNumber: '21V901000' }]);
+});

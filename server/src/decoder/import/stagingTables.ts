@@ -1,5 +1,5 @@
 /** SQLite column definitions by column name. */
-export type StagingColumns = Record<string, string>;
+type StagingColumns = Record<string, string>;
 
 const ID = 'INTEGER PRIMARY KEY';
 const ATTRIBUTE_COLUMNS = {

@@ -11,7 +11,7 @@ export interface VpicVehicle extends ModelRow {
   values: ElementValues;
 }
 
-export interface ElementDecoding {
+interface ElementDecoding {
   /** Null unless the year, make and model decode. */
   vpicVehicle: VpicVehicle | null;
   /** False if every VIN with the same descriptor has the same result. */

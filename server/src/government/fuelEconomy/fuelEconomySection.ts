@@ -17,6 +17,6 @@ export const fuelEconomySection = defineGovernmentSection({
   source: fuelEconomySource,
   dataSchema: fuelEconomySchema,
   unmatchedReason:
-    'We found no EPA rating for this vehicle. Heavy-duty trucks and vans are not rated.',
+    'We found no EPA rating for this vehicle. Motorcycles and heavy-duty vehicles are not rated.',
   createReader: () => readFuelEconomy,
 });

@@ -5,7 +5,7 @@ interface NamedRecord {
   model: string;
 }
 
-export interface DocumentCollector<SourceRecord> {
+interface DocumentCollector<SourceRecord> {
   addRecord(documentId: string, record: SourceRecord): void;
   /** Returns each document's first record, with the makes and models of all its records. */
   listDocuments(): { record: SourceRecord; names: string[] }[];

@@ -10,7 +10,7 @@ interface SourceRow {
   productType?: string;
 }
 
-export interface RowCounter {
+interface RowCounter {
   counts: ImportCounts;
   /** Counts `row` as imported and returns its model year, or counts it as skipped and returns null. */
   acceptRow(row: SourceRow): ModelYear | null;

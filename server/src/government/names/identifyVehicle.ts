@@ -4,7 +4,7 @@ import type { NameParser } from './createNameParser.ts';
 import { type DrivenWheelCount, parseDrivenWheelCount } from './drivenWheels.ts';
 import { getMakeGroup } from './makeGroups.ts';
 import { PARENT_RULES, RELATED_KEYS_BY_MAKE } from './modelRelations.ts';
-import { normalizeText } from './normalizeText.ts';
+import { normalizeText, toNameKey } from './normalizeText.ts';
 import {
   parseBadges,
   parsePayloadClasses,
@@ -46,6 +46,12 @@ function listPrefixes(model: string): string[] {
   return [...model.matchAll(/ /g)].map(({ index }) => model.slice(0, index));
 }
 
+/** NHTSA files a motorcycle under its model code, which vPIC gives as series or trim: FLHX. */
+function listModelCodes({ bodyType, series, trim }: Vehicle): string[] {
+  if (bodyType !== 'motorcycle') return [];
+  return [series, trim].flatMap(text => text?.split(/[,/]/) ?? []).map(toNameKey);
+}
+
 export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): VehicleIdentity {
   const makeGroup = getMakeGroup(vehicle.make);
   const series = normalizeText(vehicle.series ?? '');
@@ -71,6 +77,7 @@ export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): Vehicl
     modelKeys: name.modelKeys,
     parentKeys: [
       ...shortKeys,
+      ...listModelCodes(vehicle),
       ...name.modelKeys.flatMap(key => listParentKeys(makeGroup, key, vehicle.year)),
     ],
     relatedKeys: RELATED_KEYS_BY_MAKE[makeGroup] ?? prefixes.flatMap(prefix => prefix.modelKeys),

@@ -23,7 +23,7 @@ interface NearbyQuery {
   now: Date;
 }
 
-export interface NearbyResult {
+interface NearbyResult {
   radiusMi: number;
   /** The live listings of other VINs within `radiusMi` and `MAX_YEAR_DIFFERENCE`. */
   listings: NearbyListing[];
