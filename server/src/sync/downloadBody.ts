@@ -1,4 +1,5 @@
-import type { Readable } from 'node:stream';
+import { pipeline, type Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import axios, { type AxiosRequestConfig, type AxiosResponse, HttpStatusCode } from 'axios';
 import { ImportError } from '../imports/ImportError.ts';
 
@@ -29,12 +30,15 @@ function requireSuccessStatus(status: number): void {
 }
 
 async function* readBoundedChunks(
-  { data, headers }: AxiosResponse<AsyncIterable<Buffer>>,
+  { data, headers }: AxiosResponse<Readable>,
   maxBytes: number,
 ): AsyncGenerator<Buffer> {
   const declaredByteCount = Number(headers['content-length'] ?? 0);
+  // `pipeline` destroys the returned stream with any error, so the iterator throws it.
+  const chunks: AsyncIterable<Buffer> =
+    headers['content-encoding'] === 'gzip' ? pipeline(data, createGunzip(), () => {}) : data;
   let byteCount = 0;
-  for await (const chunk of data) {
+  for await (const chunk of chunks) {
     byteCount += chunk.length;
     if (Math.max(byteCount, declaredByteCount) > maxBytes) {
       throw new ImportError(`download size exceeds the limit of ${maxBytes} bytes`);
@@ -61,7 +65,9 @@ export async function downloadBody<Result>(
   try {
     response = await axios.get<Readable>(url, {
       ...agents,
-      headers: { 'User-Agent': 'Lotlight', ...headers },
+      // axios's own decompression accepts a truncated gzip stream.
+      decompress: false,
+      headers: { 'User-Agent': 'Lotlight', 'Accept-Encoding': 'gzip', ...headers },
       maxRedirects: MAX_REDIRECTS,
       // Through a proxy from the environment, `agents` could not check the host's address.
       proxy: false,

@@ -104,6 +104,14 @@ test('sends no request to a private address', async () => {
   expect(handleRequest).not.toHaveBeenCalled();
 });
 
+test('ignores http_proxy, which would hide the address of the host', async () => {
+  const { requestPhoto } = await startPhotoServers();
+  const proxy = await startFileServer();
+  vi.stubEnv('http_proxy', proxy.url).stubEnv('no_proxy', 'unused.test');
+
+  expect((await requestPhoto()).status).toBe(200);
+});
+
 test.each<[string, string | Buffer, PhotoFetcherOptions]>([
   ['HTML', '<html></html>', {}],
   ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', {}],

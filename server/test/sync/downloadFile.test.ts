@@ -86,6 +86,15 @@ test('refuses a gzip body that decompresses past maxBytes', async () => {
   await expect(downloadRows({ maxBytes: 10_000 })).rejects.toThrow('exceeds the limit');
 });
 
+test('discards a truncated gzip body', async () => {
+  const body = gzipSync('partial').subarray(0, -8);
+  server.faults.push((_request, response) => response.set('Content-Encoding', 'gzip').send(body));
+
+  await downloadRows();
+
+  expect(readFileSync(outputPath, 'utf8')).toBe('a,b');
+});
+
 test('follows a redirect whose body never ends', async () => {
   server.faults.push((_request, response) => response.status(302).location('/rows.csv').write('a'));
 
