@@ -29,16 +29,26 @@ beforeAll(() => {
   for (const name of ['node_modules', 'migrations', 'package.json']) {
     symlinkSync(new URL(name, SERVER_DIRECTORY), join(directory, name));
   }
-  const compilerArguments = ['-p', 'tsconfig.build.json', '--outDir', join(directory, 'dist')];
+  // `npm run typecheck` checks the types, which is most of the compile time.
+  const compilerArguments = [
+    '-p',
+    'tsconfig.build.json',
+    '--noCheck',
+    '--outDir',
+    join(directory, 'dist'),
+  ];
   execFileSync('node_modules/.bin/tsc', compilerArguments, { cwd: SERVER_DIRECTORY });
   mainPath = join(directory, 'dist/main.js');
   return () => rmSync(directory, { recursive: true });
 }, 300_000);
 
 function startBuild(settings: NodeJS.ProcessEnv = {}) {
-  return startServerProcess({ DATA_DIRECTORY: createTemporaryDirectory(), ...settings }, [
-    mainPath,
-  ]);
+  // A terminated sync leaves its downloads in TMPDIR.
+  const directories = {
+    DATA_DIRECTORY: createTemporaryDirectory(),
+    TMPDIR: createTemporaryDirectory(),
+  };
+  return startServerProcess({ ...directories, ...settings }, [mainPath]);
 }
 
 function runBuild(settings: NodeJS.ProcessEnv) {
