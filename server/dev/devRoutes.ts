@@ -18,7 +18,7 @@ const emailSummarySchema = z.object({
   code: z.string().nullable(),
 });
 
-export function requireUserByEmail(users: UserStore, email: string): User {
+function requireUserByEmail(users: UserStore, email: string): User {
   const user = users.findUserByIdentity({ provider: 'email', subject: email });
   if (!user) throw new ProblemError('notFound', { detail: `No user has the email ${email}.` });
   return user;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const authProviderSchema = z.enum(['google', 'apple', 'email']).meta({ id: 'AuthProvider' });
+const authProviderSchema = z.enum(['google', 'apple', 'email']).meta({ id: 'AuthProvider' });
 
 export const paidTierSchema = z.enum(['tier1', 'tier2']).meta({ id: 'PaidTier' });
 

@@ -7,7 +7,7 @@ import { cleanText } from '../market/feeds/parseFeedText.ts';
 import { removeFeed } from '../market/feeds/removeFeed.ts';
 import { openReportDependencies } from '../openReportDependencies.ts';
 import { createImportReporter } from './importReporter.ts';
-import { requireDataDirectory } from './requireDataDirectory.ts';
+import { requireDataDirectory, requireExistingDataDirectory } from './requireDataDirectory.ts';
 import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 interface ImportListingsOptions {
@@ -57,7 +57,7 @@ export function createRemoveFeedCommand(): Command {
     .description('stop syncing a dealer feed and end its listings; their history stays')
     .argument('<name>', 'the name given to import-listings', parseName)
     .action(async (name: string) => {
-      await removeFeed(openReportDependencies(requireDataDirectory()), name);
+      await removeFeed(openReportDependencies(requireExistingDataDirectory()), name);
       console.log(`${name}: removed`);
     });
 }

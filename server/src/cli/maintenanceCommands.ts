@@ -7,7 +7,7 @@ import { createBackup, deleteExpiredBackups, listBackups } from '../operations/b
 import { deleteExpiredRows } from '../operations/deleteExpiredRows.ts';
 import { restoreBackup } from '../operations/restoreBackup.ts';
 import { createSourceStatusReader, type SourceStatus } from '../operations/sourceStatus.ts';
-import { requireDataDirectory } from './requireDataDirectory.ts';
+import { requireDataDirectory, requireExistingDataDirectory } from './requireDataDirectory.ts';
 import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 function getBackupDirectory(): string {
@@ -20,7 +20,7 @@ function formatSourceStatus({ key, label, rowCount, ageHours }: SourceStatus): s
 }
 
 function printStatus(): void {
-  const catalog = openDatabase(requireDataDirectory(), 'catalog');
+  const catalog = openDatabase(requireExistingDataDirectory(), 'catalog');
   const listSourceStatuses = createSourceStatusReader({ catalog, clock: getSystemTime });
   for (const status of listSourceStatuses()) console.log(formatSourceStatus(status));
   for (const { name, location, confirmedAt } of listFeeds(catalog)) {
@@ -33,12 +33,12 @@ function printStatus(): void {
 function rotateBackups(): void {
   // Deleting first enforces the retention period even when the new backup fails.
   deleteExpiredBackups(getBackupDirectory(), getSystemTime());
-  console.log(createBackup(requireDataDirectory(), getBackupDirectory(), getSystemTime()));
+  console.log(createBackup(requireExistingDataDirectory(), getBackupDirectory(), getSystemTime()));
 }
 
 async function deleteExpiredData(): Promise<void> {
   console.log(`backups: deleted ${deleteExpiredBackups(getBackupDirectory(), getSystemTime())}`);
-  const appDatabase = openDatabase(requireDataDirectory(), 'app');
+  const appDatabase = openDatabase(requireExistingDataDirectory(), 'app');
   const deletedCounts = await deleteExpiredRows({ appDatabase, clock: getSystemTime });
   for (const [tableName, deletedCount] of Object.entries(deletedCounts)) {
     console.log(`${tableName}: deleted ${deletedCount}`);

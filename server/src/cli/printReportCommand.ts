@@ -8,7 +8,7 @@ import { openReportDependencies } from '../openReportDependencies.ts';
 import { createReportService, type ReportService } from '../reports/reportService.ts';
 import { SECTIONS } from '../reports/sections.ts';
 import { parseReportRow, type ReportRow } from './parseReportRow.ts';
-import { requireDataDirectory } from './requireDataDirectory.ts';
+import { requireExistingDataDirectory } from './requireDataDirectory.ts';
 import { resolveArgumentPath } from './resolveArgumentPath.ts';
 
 function parseSectionNames(list: string): string[] {
@@ -53,7 +53,7 @@ export function createPrintReportCommand(): Command {
     )
     .option('--sections <names>', 'comma-separated section names, or "all"', parseSectionNames)
     .action(async (path: string, { sections = [] }: { sections?: string[] }) => {
-      const reports = createReportService(openReportDependencies(requireDataDirectory()));
+      const reports = createReportService(openReportDependencies(requireExistingDataDirectory()));
       reports.requireDecodeSource();
       const file = openImportFile(path);
       await readFeedRows(

@@ -11,7 +11,7 @@ import { getSystemTime } from '../clock.ts';
 import { openDatabase } from '../database/openDatabase.ts';
 import type { StoreDependencies } from '../dependencies.ts';
 import { createLogger } from '../logger.ts';
-import { requireDataDirectory } from './requireDataDirectory.ts';
+import { requireExistingDataDirectory } from './requireDataDirectory.ts';
 
 function parseCount(value: string): number {
   if (!/^\d{1,5}$/.test(value)) {
@@ -22,7 +22,7 @@ function parseCount(value: string): number {
 
 /** Exits with an error unless `idOrEmail` matches exactly one user. */
 function requireUser(idOrEmail: string): { user: User; dependencies: StoreDependencies } {
-  const appDatabase = openDatabase(requireDataDirectory(), 'app');
+  const appDatabase = openDatabase(requireExistingDataDirectory(), 'app');
   const dependencies = { appDatabase, clock: getSystemTime };
   const users = createUserStore(dependencies);
   const key = idOrEmail.trim().toLowerCase();

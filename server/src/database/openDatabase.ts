@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import { OperationError } from '../operations/OperationError.ts';
 
 /** `app` holds what users write; `catalog` holds imported government and listing data. */
 export type DatabaseName = 'app' | 'catalog';
@@ -30,10 +31,18 @@ function initializeDatabase(database: Database, name: DatabaseName, attemptNumbe
   }
 }
 
+function openConnection(dataDirectory: string, name: DatabaseName): Sqlite.Database {
+  try {
+    mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+    return new Sqlite(join(dataDirectory, `${name}.sqlite`));
+  } catch (error) {
+    throw new OperationError(`cannot use DATA_DIRECTORY ${dataDirectory}: ${error}`);
+  }
+}
+
 /** Opens `<name>.sqlite` in `dataDirectory`, creating it if absent, and applies its migrations. */
 export function openDatabase(dataDirectory: string, name: DatabaseName): Database {
-  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
-  const connection = new Sqlite(join(dataDirectory, `${name}.sqlite`));
+  const connection = openConnection(dataDirectory, name);
   connection.pragma('foreign_keys = ON');
   // better-sqlite3's default in WAL mode is NORMAL, with which a power loss can undo a commit.
   connection.pragma('synchronous = FULL');

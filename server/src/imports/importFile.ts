@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import { ImportError, toImportError } from './ImportError.ts';
 import { readZipChunks } from './readZipChunks.ts';
 
-export const MAX_DECOMPRESSED_BYTES = 4 * 1024 ** 3;
+const MAX_DECOMPRESSED_BYTES = 4 * 1024 ** 3;
 
 export interface ImportProgress {
   fileName: string;

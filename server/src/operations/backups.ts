@@ -50,15 +50,15 @@ function copyDatabase(sourcePath: string, outputPath: string): void {
 export function createBackup(dataDirectory: string, backupDirectory: string, now: Date): string {
   const path = join(backupDirectory, `lotlight-${now.toISOString().replace(/[-:]/g, '')}`);
   const partialPath = `${path}.partial`;
-  mkdirSync(partialPath, { recursive: true, mode: 0o700 });
   try {
+    mkdirSync(partialPath, { recursive: true, mode: 0o700 });
     for (const fileName of DATABASE_FILE_NAMES) {
       copyDatabase(join(dataDirectory, fileName), join(partialPath, fileName));
     }
     renameSync(partialPath, path);
     return path;
   } catch (error) {
-    rmSync(partialPath, { recursive: true });
+    if (existsSync(partialPath)) rmSync(partialPath, { recursive: true });
     throw new OperationError(`the backup of ${dataDirectory} failed: ${error}`);
   }
 }

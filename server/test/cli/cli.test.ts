@@ -1,4 +1,4 @@
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { createDataDirectory } from '../support/createDataDirectory.ts';
 import { createTemporaryDirectory } from '../support/createTemporaryDirectory.ts';
@@ -113,4 +113,19 @@ test("a relative path is resolved against npm's INIT_CWD", async () => {
     .result;
 
   expect(output).toContain('Lot: imported 1 ');
+});
+
+test('show-status refuses a DATA_DIRECTORY that does not exist', () => {
+  const dataDirectory = join(createTemporaryDirectory(), 'missing');
+
+  expect(runCli(dataDirectory, 'show-status')).toMatchObject({
+    status: 1,
+    stderr: `error: DATA_DIRECTORY ${dataDirectory} does not exist\n`,
+  });
+});
+
+test('a DATA_DIRECTORY that is a file gives a one-line error', () => {
+  const { stderr } = runCli(writeTemporaryFile('data', ''), 'show-status');
+
+  expect(stderr).toMatch(/^error: cannot use DATA_DIRECTORY .*\n$/);
 });
