@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
+import { exportJWK, type JWTPayload, SignJWT } from 'jose';
 import type { PlaySubscription } from '../../src/billing/googlePlayApi.ts';
 import type { GooglePlaySettings } from '../../src/billing/googlePlayClient.ts';
 import { APPLICATION_ID } from '../../src/billing/products.ts';
+import { DEFAULT_SIGNING_KEYS } from '../signingKeys.ts';
 import type { SandboxPurchase } from './sandboxPurchase.ts';
 
 const ACCESS_TOKEN = 'local-access-token';
@@ -25,10 +26,12 @@ export interface LocalGooglePlay {
 }
 
 /** Serves the Play Developer API's subscription calls on a loopback port. */
-export async function startLocalGooglePlay(): Promise<LocalGooglePlay> {
+export async function startLocalGooglePlay(
+  signingKeys = DEFAULT_SIGNING_KEYS,
+): Promise<LocalGooglePlay> {
   const subscriptions: LocalGooglePlay['subscriptions'] = new Map();
   const faults: LocalGooglePlay['faults'] = new Map();
-  const { publicKey, privateKey } = await generateKeyPair('RS256');
+  const { publicKey, privateKey } = signingKeys;
   const keys = [await exportJWK(publicKey)];
 
   const app = express();

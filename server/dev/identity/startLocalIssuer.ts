@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import express from 'express';
-import { exportJWK, generateKeyPair, type JWTPayload, SignJWT } from 'jose';
+import { exportJWK, type JWTPayload, SignJWT } from 'jose';
 import { APPLICATION_ID } from '../../src/billing/products.ts';
 import type { AppleCredentials, GoogleCredentials } from '../../src/auth/authSchemas.ts';
 import type { IdentitySettings } from '../../src/auth/providers/identitySettings.ts';
 import type { Clock } from '../../src/clock.ts';
+import { DEFAULT_SIGNING_KEYS } from '../signingKeys.ts';
 import {
   APPLE_ISSUER,
   APPLE_SERVICES_ID,
@@ -31,9 +32,11 @@ export interface LocalIssuer extends Pick<AppleEndpoints, 'activeRefreshTokens'>
   close(): void;
 }
 
-/** Starts a stand-in for Google and Apple on an ephemeral loopback port, with new keys. */
-export async function startLocalIssuer(clock: Clock): Promise<LocalIssuer> {
-  const signingKeys = await generateKeyPair('RS256');
+/** Starts a stand-in for Google and Apple on an ephemeral loopback port. */
+export async function startLocalIssuer(
+  clock: Clock,
+  signingKeys = DEFAULT_SIGNING_KEYS,
+): Promise<LocalIssuer> {
   const keySet = { keys: [{ ...(await exportJWK(signingKeys.publicKey)), kid: KEY_ID }] };
   const clientKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const apple = createAppleEndpoints(clientKeys.publicKey, clock);

@@ -10,7 +10,8 @@ export function requireDataDirectory(): string {
 /** For a command that needs earlier data: a mistyped directory would look like an empty one. */
 export function requireExistingDataDirectory(): string {
   const dataDirectory = resolve(requireDataDirectory());
-  if (!existsSync(dataDirectory))
+  if (!existsSync(dataDirectory)) {
     program.error(`error: DATA_DIRECTORY ${dataDirectory} does not exist`);
+  }
   return dataDirectory;
 }

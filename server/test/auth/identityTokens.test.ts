@@ -1,4 +1,4 @@
-import { decodeJwt, UnsecuredJWT } from 'jose';
+import { decodeJwt, generateKeyPair, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { APPLE_SERVICES_ID } from '../../dev/identity/createAppleEndpoints.ts';
 import {
@@ -38,7 +38,8 @@ describe.each<Provider>(['google', 'apple'])('%s', provider => {
   });
 
   test('refuses a token signed with another key', async () => {
-    const [server, otherServer] = await Promise.all([startIdentityServer(), startIdentityServer()]);
+    const server = await startIdentityServer();
+    const otherServer = await startIdentityServer(await generateKeyPair('RS256'));
 
     const response = await server.postCredentials(
       provider,

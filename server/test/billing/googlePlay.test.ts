@@ -1,3 +1,4 @@
+import { generateKeyPair } from 'jose';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startLocalGooglePlay } from '../../dev/billing/localGooglePlay.ts';
 import { PRODUCT_IDS } from '../../src/billing/products.ts';
@@ -119,7 +120,7 @@ describe('notifications', () => {
 
   test('refuses a push token signed with another key', async () => {
     const server = await startBillingServer();
-    const signer = await startLocalGooglePlay();
+    const signer = await startLocalGooglePlay(await generateKeyPair('RS256'));
     onTestFinished(() => signer.close());
 
     expect((await server.postGoogleNotification({ signer })).body.code).toBe('identityRejected');

@@ -1,4 +1,4 @@
-import type { JWTPayload } from 'jose';
+import type { GenerateKeyPairResult, JWTPayload } from 'jose';
 import { onTestFinished } from 'vitest';
 import { startLocalIssuer } from '../../dev/identity/startLocalIssuer.ts';
 import { START_TIME, startTestServer } from './startTestServer.ts';
@@ -10,8 +10,8 @@ export type Provider = 'google' | 'apple';
 export type IdentityServer = Awaited<ReturnType<typeof startIdentityServer>>;
 
 /** Starts a test server whose providers are a local issuer. */
-export async function startIdentityServer() {
-  const issuer = await startLocalIssuer(() => new Date(START_TIME));
+export async function startIdentityServer(signingKeys?: GenerateKeyPairResult) {
+  const issuer = await startLocalIssuer(() => new Date(START_TIME), signingKeys);
   onTestFinished(issuer.close);
   const server = await startTestServer({ identity: issuer.settings });
 
