@@ -73,3 +73,10 @@ test("removes a corrected model's words from the displayed trim", async () => {
     displayTrim: 'Denali',
   });
 });
+
+test("reads an F-150's crew cab from its VIN", async () => {
+  const { findVehicle } = await createGovernmentCatalog('Ford', ['F-150']);
+  const truck = { vin: '1FTFW5L80RFA00001', model: 'F-150', bodyStyle: 'Extended cab pickup' };
+
+  expect(findVehicle(truck).bodyStyle).toBe('Crew cab pickup');
+});

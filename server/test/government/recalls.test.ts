@@ -148,7 +148,7 @@ test('lists a campaign once when both its rows and its summary name the vehicle'
   expect(readData('recalls', recallsSchema)?.recalls).toHaveLength(1);
 });
 
-test("matches a motorcycle's model code", async () => {
+test.each(['RCX', 'RCX103', 'RCA/RCX'])('matches a motorcycle by its code %s', async series => {
   const { importRecalls, readData } = await createGovernmentCatalog('Acme', ['Road Comet']);
   await importRecalls([
     { make: 'ACME', model: 'RCX' },
@@ -158,7 +158,7 @@ test("matches a motorcycle's model code", async () => {
   expect(
     readData('recalls', recallsSchema, {
       model: 'Road Comet',
-      series: 'RCX',
+      series,
       bodyType: 'motorcycle',
     })?.recalls,
   ).toMatchObject([{ campaignNumber: '21V901000' }]);

@@ -40,12 +40,19 @@ function completeTransmission(decoded: string | null, epa: string | null): strin
   return epa?.toLowerCase().includes(decoded?.toLowerCase() ?? '') ? epa : decoded;
 }
 
+/** A W at VIN position 5 is Ford's crew cab, which vPIC gives as an extended cab for 2024. */
+function correctBodyStyle({ model, vin, bodyStyle }: Vehicle): string | null {
+  const isCrewCab = model === 'F-150' && vin[4] === 'W' && bodyStyle === 'Extended cab pickup';
+  return isCrewCab ? 'Crew cab pickup' : bodyStyle;
+}
+
 /** Corrects the displayed names, and completes the powertrain where all of `epaRows` agree. */
 export function completeVehicle(vehicle: Vehicle, epaRows: EpaMatch[]): Vehicle {
   return {
     ...vehicle,
     ...correctDisplayNames(vehicle),
     ...completeEngine(vehicle, epaRows),
+    bodyStyle: correctBodyStyle(vehicle),
     drivetrain: completeDrivetrain(vehicle.drivetrain, epaRows),
     transmission: completeTransmission(
       vehicle.transmission,

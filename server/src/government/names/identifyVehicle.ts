@@ -49,7 +49,9 @@ function listPrefixes(model: string): string[] {
 /** NHTSA files a motorcycle under its model code, which vPIC gives as series or trim: FLHX. */
 function listModelCodes({ bodyType, series, trim }: Vehicle): string[] {
   if (bodyType !== 'motorcycle') return [];
-  return [series, trim].flatMap(text => text?.split(/[,/]/) ?? []).map(toNameKey);
+  const codes = [series, trim].flatMap(text => text?.split(/[,/]/) ?? []).map(toNameKey);
+  // Harley-Davidson's codes are filed both with and without the engine size: FLSTF103.
+  return codes.flatMap(code => [code, code.replace(/103$/, '')]);
 }
 
 export function identifyVehicle(vehicle: Vehicle, parseName: NameParser): VehicleIdentity {
