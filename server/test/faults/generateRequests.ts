@@ -24,7 +24,6 @@ export interface Operation {
   requestBody?: { content: Record<string, { schema: JsonSchema }> };
 }
 
-const SEED = 20_260_601;
 const DOCUMENT = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 const VALID_TEXTS = [...Object.values(SAMPLE_VINS), '30301', '96799', '09001', '00000'];
 const EDGE_TEXTS = ['', ' ', '\0', '\ud800', '😀', "';--", '<b>', '__proto__', 'constructor'];
@@ -120,8 +119,8 @@ function encodeForm(values: unknown) {
     .join('&');
 }
 
-/** Returns the distinct requests among `requestCount` samples, the same ones on every run. */
-export function generateRequests(operation: Operation, requestCount: number) {
+/** Returns the distinct requests among `requestCount` samples, which `seed` determines. */
+export function generateRequests(operation: Operation, requestCount: number, seed: number) {
   const [[contentType, { schema }] = ['application/json', { schema: {} }]] = Object.entries(
     operation.requestBody?.content ?? {},
   );
@@ -139,7 +138,7 @@ export function generateRequests(operation: Operation, requestCount: number) {
     bodyLength: chooseMostly<number | undefined>(fc.constant(undefined), fc.nat(50)),
   });
 
-  const requests = fc.sample(arbitrary, { seed: SEED, numRuns: requestCount }).map(sample => {
+  const requests = fc.sample(arbitrary, { seed, numRuns: requestCount }).map(sample => {
     const path = operation.path.replace(/\{(\w+)\}/g, (_, name) =>
       encodeValue(sample.pathValues[name]),
     );

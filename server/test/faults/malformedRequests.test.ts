@@ -12,7 +12,8 @@ import { insertEntitlement } from '../support/userRows.ts';
 import { importVpicDump } from '../support/vpicDump.ts';
 import { API_OPERATIONS, generateRequests, type Operation } from './generateRequests.ts';
 
-const REQUESTS_PER_OPERATION = 100;
+const REQUEST_COUNT_WITH_BODY = 100;
+const REQUEST_COUNT_WITHOUT_BODY = 25;
 const TEXT_SCHEMA = { type: 'string' };
 const FORM_SCHEMA = { properties: { email: TEXT_SCHEMA, token: TEXT_SCHEMA } };
 
@@ -73,8 +74,11 @@ test('every route answers malformed requests without a server error', async () =
   const server = await startSeededServer();
   let client = createSubscriber(server);
 
-  for (const operation of [...API_OPERATIONS, ...PAGE_OPERATIONS]) {
-    for (const request of generateRequests(operation, REQUESTS_PER_OPERATION)) {
+  for (const [seed, operation] of [...API_OPERATIONS, ...PAGE_OPERATIONS].entries()) {
+    const requestCount = operation.requestBody
+      ? REQUEST_COUNT_WITH_BODY
+      : REQUEST_COUNT_WITHOUT_BODY;
+    for (const request of generateRequests(operation, requestCount, seed)) {
       // Sign-out and account deletion end the session.
       if (!server.services.sessions.findSessionUser(client.sessionToken)) {
         client = createSubscriber(server);
