@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { expect, SAMPLE_VINS, test } from '../support/test';
 import { captureFullScreen, captureScreen } from './capture';
 
@@ -52,6 +53,26 @@ test('Home, Report and Decode', async ({ app, page }) => {
   await app.restart();
   await captureScreen(page, 'home');
   await captureFullScreen(page, 'home-full');
+});
+
+test('Report placeholders', async ({ app, page }) => {
+  const headerUrl = new RegExp(`${API_URL}/report/${SAMPLE_VINS.accord}(\\?|$)`);
+  await page.route(headerUrl, () => {});
+  await page.route(`${API_URL}/search`, () => {});
+  await app.signIn({ searchedVins: [SAMPLE_VINS.accord] });
+  await app.getButton(/Honda Accord/).click();
+  await captureScreen(page, 'report-loading');
+
+  await page.route(headerUrl, route =>
+    route.fulfill({ status: 402, json: { code: 'reportAccessDenied' } }),
+  );
+  await page.route(`${API_URL}/search`, route => route.abort());
+  await app.restart();
+  await app.getButton(/Honda Accord/).click();
+  await captureScreen(page, 'report-closed');
+  await app.getButton('Search again').click();
+  await expect(app.getText("We can't reach Lotlight")).toBeVisible();
+  await captureScreen(page, 'report-closed-error');
 });
 
 test('dev panel', async ({ app, page }) => {
