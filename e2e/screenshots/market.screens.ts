@@ -65,7 +65,7 @@ test('sparse data, long names and warnings', async ({ app, page }) => {
     url: null,
     price: null,
     totalPriceCut: 0,
-    priceHistory: [],
+    priceHistory: [{ seenAt: STUB_DEALER_LISTING.listedAt, price: null, mileage: 58_200 }],
   };
   await replaceSection(app, 'market', { ...STUB_SPARSE_MARKET, mileage: 50_000 });
   await replaceSection(app, 'paint', {

@@ -29,7 +29,7 @@ export function PriceMileageCard({ vehicle, market }: ModuleCardProps<'market'>)
         <Text role="heading" preset="cardTitle">
           Price against mileage
         </Text>
-        {verdict && <Pill label={verdict.label} tone={verdict.tone} />}
+        {verdict?.advice === null && <Pill label={verdict.label} tone={verdict.tone} />}
       </Row>
       <ScatterChart
         summary={`${label} is ${formatDollars(price)} at ${formatMiles(market.mileage)}, shown with ${listingCount}.`}

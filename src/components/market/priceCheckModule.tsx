@@ -2,7 +2,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactElement } from 'react';
 import { usePriceVerdict } from '../../hooks/usePriceVerdict';
 import { useReportInput } from '../../hooks/useReportInput';
-import { formatCount, formatDollars, formatMiles } from '../../utils/format';
+import { formatDollars, formatMiles } from '../../utils/format';
 import { ChipGroup } from '../ChipGroup';
 import { Column } from '../Column';
 import { Figure } from '../Figure';
@@ -42,7 +42,7 @@ function PricePrompt({ vehicle: { vin } }: ModuleCardProps): ReactElement {
   );
 }
 
-function PriceCheckCard({ vehicle, market }: ModuleCardProps<'market'>): ReactElement {
+function PriceCheckCard({ vehicle }: ModuleCardProps): ReactElement {
   const verdict = usePriceVerdict(vehicle.vin);
   if (!verdict) return <PricePrompt vehicle={vehicle} />;
 
@@ -51,11 +51,7 @@ function PriceCheckCard({ vehicle, market }: ModuleCardProps<'market'>): ReactEl
   return (
     <>
       <Figure
-        label={
-          scope === 'local'
-            ? `Estimate from ${formatCount(market.compCount, 'listing')}`
-            : 'National estimate'
-        }
+        label="By our estimate"
         value={formatDollars(Math.abs(difference))}
         suffix={`${difference === 0 ? 'from' : direction} ${scope} retail`}
         color={tone}
