@@ -1,7 +1,6 @@
-import { and, count, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import { listingFeeds, listings } from '../../database/catalogSchema/listings.ts';
 import type { Database } from '../../database/openDatabase.ts';
-import { getLiveCutoff } from '../listings/liveListings.ts';
 import type { ModelName } from '../valuation/refitValuations.ts';
 
 export type Feed = typeof listingFeeds.$inferSelect;
@@ -37,10 +36,4 @@ export function listFeedModels(catalog: Database, feed: Feed): ModelName[] {
     )
     .all()
     .flatMap(({ make, model }) => (make && model ? { make, model } : []));
-}
-
-export function countLiveListings(catalog: Database, feed: Feed, now: Date): number {
-  const isLive = and(isNull(listings.removedAt), gt(listings.lastSeenAt, getLiveCutoff(now)));
-  const query = catalog.select({ rowCount: count() }).from(listings);
-  return query.where(and(eq(listings.feedId, feed.id), isLive)).get()?.rowCount ?? 0;
 }

@@ -1,11 +1,10 @@
-import { sum } from 'simple-statistics';
 import type { ReportDependencies } from '../../dependencies.ts';
 import { ImportError } from '../../imports/ImportError.ts';
 import type { ImportCounts } from '../../imports/runImport.ts';
 import { createListingLocator } from './createListingLocator.ts';
 import { createSnapshotWriter } from './createSnapshotWriter.ts';
 import type { FeedRow } from './feedColumns.ts';
-import { countLiveListings, type Feed } from './feedRegistry.ts';
+import type { Feed } from './feedRegistry.ts';
 import type { FeedFile } from './inspectFeedFile.ts';
 import { createDateParser } from './parseFeedDate.ts';
 import {
@@ -17,16 +16,6 @@ import {
 import { readFeedRows } from './readFeedRows.ts';
 
 export type FeedDependencies = Pick<ReportDependencies, 'catalog' | 'clock' | 'decoder'>;
-
-/** Assumptions: between snapshots a lot sells under a third of its stock, or fewer than 25 cars. */
-const MAX_MISSING_SHARE = 1 / 3;
-const MIN_TRUNCATED_ROW_COUNT = 25;
-
-/** A file that is cut between two rows, or inside its last column, still parses. */
-function isLikelyTruncated(fileRowCount: number, liveCount: number): boolean {
-  const missingCount = liveCount - fileRowCount;
-  return missingCount >= MIN_TRUNCATED_ROW_COUNT && missingCount > liveCount * MAX_MISSING_SHARE;
-}
 
 function findWarning({ make, price, mileage, isNew, latitude }: FeedListing): string | undefined {
   if (make === null) return 'VIN does not decode, so left out of values';
@@ -40,13 +29,12 @@ function incrementCount(counts: Record<string, number>, key: string): void {
   counts[key] = (counts[key] ?? 0) + 1;
 }
 
-/** Merges `file` into the listings of `feed`. Throws an ImportError if it is unusable or truncated. */
+/** Merges `file` into the listings of `feed`. Throws an ImportError if no row is usable. */
 export async function writeSnapshot(
   { catalog, clock, decoder }: FeedDependencies,
   feed: Feed,
   file: FeedFile,
 ): Promise<ImportCounts> {
-  const liveCount = countLiveListings(catalog, feed, clock());
   const writer = createSnapshotWriter(catalog, feed);
   const context: FeedContext = {
     decodeVin: decoder.decodeVin,
@@ -92,13 +80,6 @@ export async function writeSnapshot(
       ([reason, count]) => `; skipped ${count}: ${reason}`,
     );
     throw new ImportError(`no usable rows${details.join('')}`, { fileName: file.name });
-  }
-  const fileRowCount = sum([counts.rowCount, ...Object.values(counts.skippedRowCounts)]);
-  if (isLikelyTruncated(fileRowCount, liveCount)) {
-    throw new ImportError(
-      `file looks truncated: it has ${fileRowCount} rows and the feed has ${liveCount} live listings; if it is complete, run remove-feed and import it again`,
-      { fileName: file.name },
-    );
   }
   writer.removeMissingListings();
   return counts;
