@@ -105,10 +105,12 @@ test('opens on a rated variant when the first variant is unrated', async () => {
 
 test('shows the range of overall ratings on the card when variants differ', async () => {
   setSectionData('safetyRatings', STUB_VARIANT_RATINGS);
+  stubApi.setRoutes({ 'get /layout': () => ({ order: ['safety', 'priceCheck'], hidden: [] }) });
 
   await renderReport();
 
-  expect(await within(screen.getByTestId('module-safety')).findByText('3–5')).toBeOnTheScreen();
+  const card = within(await screen.findByTestId('module-safety'));
+  expect(await card.findByText('3–5')).toBeOnTheScreen();
 });
 
 test('states the period that the complaints cover', async () => {

@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createFakeServices, type DevServices } from '../../dev/createFakeServices';
 import { type DevSettings, devSettings } from '../../dev/devSettings';
@@ -11,16 +12,15 @@ export let stubApi: StubApi;
 export let services: DevServices;
 
 beforeEach(async () => {
+  // These tests use real timers and HTTP, so they wait for updates instead of enclosing each in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   stubApi = await startStubApi();
   services = createFakeServices(stubApi.url);
   devSettings.setState(devSettings.getInitialState());
   await AsyncStorage.clear();
 });
 
-afterEach(async () => {
-  cleanup();
-  await stubApi.close();
-});
+afterEach(() => stubApi.close());
 
 export async function renderSignedOutApp() {
   render(<App services={services} />);
@@ -55,7 +55,10 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function setDevSettings(settings: Partial<DevSettings>) {
-  await act(async () => devSettings.setState(settings));
+  act(() => {
+    devSettings.setState(settings);
+  });
+  await setImmediate();
 }
 
 export function findRequests(route: string) {

@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,9 +12,6 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-
-// Replies of the stub API can arrive between a test's awaited steps.
-notifyManager.setNotifyFunction(notify => act(notify));
 
 // The query cache's garbage collection timers would keep Jest running for minutes.
 timeoutManager.setTimeoutProvider({

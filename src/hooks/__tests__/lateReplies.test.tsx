@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { queryKeys } from '../../services/account/queryKeys';
@@ -23,6 +23,9 @@ jest.mock('../../context/SessionContext', () => ({ useAccount: () => mockAccount
 function Provider({ children }: { children: ReactNode }) {
   return <QueryClientProvider client={mockAccount.queryClient}>{children}</QueryClientProvider>;
 }
+
+// By default a mutation's state reaches React in a timer, after `act` has returned.
+notifyManager.setScheduler(notify => notify());
 
 beforeEach(() => {
   mockAccount = createAccount();
