@@ -1,15 +1,35 @@
-import { test, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
+import type { AppDriver } from '../support/AppDriver';
+
+/** Holds the tallest card with large text. */
+const CARD_VIEWPORT_HEIGHT = 1000;
 
 /** Lets layout measurement and image decoding finish. */
 const SETTLE_DELAY_MS = 350;
 
-/** Saves the viewport as `screenshots/<size>/<name>.png`, without the dev panel. */
-export async function captureScreen(page: Page, name: string) {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({
+/** Saves `target` as `screenshots/<size>/<name>.png`, without the dev panel. */
+async function saveScreenshot(target: Page | Locator, name: string) {
+  await target.screenshot({
     path: `screenshots/${test.info().project.name}/${name}.png`,
     style: '[data-testid="dev-overlay"] { display: none }',
   });
+}
+
+export async function captureScreen(page: Page, name: string) {
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await saveScreenshot(page, name);
+}
+
+/** Saves each of the Report's cards `moduleKeys` on its own. */
+export async function captureCards(app: AppDriver, name: string, moduleKeys: string[]) {
+  const viewport = app.page.viewportSize()!;
+  await app.page.setViewportSize({ ...viewport, height: CARD_VIEWPORT_HEIGHT });
+  for (const moduleKey of moduleKeys) {
+    const card = await app.scrollToCard(moduleKey);
+    await expect(card.getByRole('progressbar')).toHaveCount(0);
+    await saveScreenshot(card, `card-${name}-${moduleKey}`);
+  }
+  await app.page.setViewportSize(viewport);
 }
 
 /** Returns how far the visible screen can scroll vertically, in pixels. */

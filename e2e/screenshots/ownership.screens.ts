@@ -1,9 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 import { expect, SAMPLE_VINS, test } from '../support/test';
-import { captureFullScreen, captureScreen } from './capture';
+import { captureCards, captureFullScreen, captureScreen } from './capture';
 
-/** Holds the tallest card with large text. */
-const CARD_VIEWPORT_HEIGHT = 1000;
 const TAB_NAMES = ['Payment', 'Insurance', 'Maintenance', 'Warranty', 'Total cost'];
 const MODULE_KEYS = [
   'ownershipCost',
@@ -21,20 +19,6 @@ async function openReport(app: AppDriver, vin: string, zip?: string) {
   await app.openReport(vin);
 }
 
-async function captureCards(app: AppDriver, name: string) {
-  const viewport = await app.page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
-  await app.page.setViewportSize({ ...viewport, height: CARD_VIEWPORT_HEIGHT });
-  for (const moduleKey of MODULE_KEYS) {
-    const card = await app.scrollToCard(moduleKey);
-    await expect(card.getByRole('progressbar')).toHaveCount(0);
-    await card.screenshot({
-      path: `screenshots/${test.info().project.name}/card-${name}-${moduleKey}.png`,
-      style: '[data-testid="dev-overlay"] { display: none }',
-    });
-  }
-  await app.page.setViewportSize(viewport);
-}
-
 async function captureTabs(app: AppDriver, name: string, tabNames = TAB_NAMES) {
   await app.getButton('Open Ownership').click();
   for (const tabName of tabNames) {
@@ -48,7 +32,7 @@ async function captureTabs(app: AppDriver, name: string, tabNames = TAB_NAMES) {
 
 test('a gasoline car', async ({ app, page }) => {
   await openReport(app, SAMPLE_VINS.accord);
-  await captureCards(app, 'gasoline');
+  await captureCards(app, 'gasoline', MODULE_KEYS);
   await captureTabs(app, 'gasoline');
 
   await app.getButton('How we estimate this').click();
@@ -91,7 +75,7 @@ test('a vehicle with no price, rating or averages', async ({ app, page }) => {
     route.fulfill({ json }),
   );
   await openReport(app, SAMPLE_VINS.f150);
-  await captureCards(app, 'partial');
+  await captureCards(app, 'partial', MODULE_KEYS);
   await captureTabs(app, 'partial', ['Payment', 'Insurance', 'Total cost']);
 });
 

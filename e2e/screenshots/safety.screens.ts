@@ -5,7 +5,7 @@ import { STUB_SECTIONS } from '../../dev/stubApi/sections';
 import type { SectionData } from '../../src/services/api/sectionTypes';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, SAMPLE_VINS, test } from '../support/test';
-import { captureFullScreen, captureScreen } from './capture';
+import { captureCards, captureFullScreen, captureScreen } from './capture';
 
 const SECTION_URL = /\/report\/\w+\/(fuelEconomy|recalls|complaints|investigations|safetyRatings)/;
 const MODULE_KEYS = [
@@ -34,17 +34,6 @@ async function stubSections(app: AppDriver, overrides: Partial<SectionData>) {
   });
 }
 
-async function captureCards(app: AppDriver, name: string) {
-  for (const moduleKey of MODULE_KEYS) {
-    const card = await app.scrollToCard(moduleKey);
-    await expect(card.getByRole('progressbar')).toHaveCount(0);
-    await card.screenshot({
-      path: `screenshots/${test.info().project.name}/card-${name}-${moduleKey}.png`,
-      style: '[data-testid="dev-overlay"] { display: none }',
-    });
-  }
-}
-
 async function captureSafetyScreen(app: AppDriver, name: string) {
   await app.getButton('Open Safety').click();
   await captureFullScreen(app.page, `safety-${name}`);
@@ -53,7 +42,7 @@ async function captureSafetyScreen(app: AppDriver, name: string) {
 for (const name of ['accord', 'model3', 'rav4Prime', 'accord2003'] as const) {
   test(`safety and fuel economy of ${name}`, async ({ app }) => {
     await openReport(app, SAMPLE_VINS[name]);
-    await captureCards(app, name);
+    await captureCards(app, name, MODULE_KEYS);
     await captureSafetyScreen(app, name);
   });
 }
@@ -61,7 +50,7 @@ for (const name of ['accord', 'model3', 'rav4Prime', 'accord2003'] as const) {
 test('several EPA configurations and rated variants', async ({ app, page }) => {
   await stubSections(app, { safetyRatings: STUB_VARIANT_RATINGS });
   await openReport(app);
-  await captureCards(app, 'variants');
+  await captureCards(app, 'variants', MODULE_KEYS);
   await captureSafetyScreen(app, 'variants');
 
   await app.getButton('Back').click();
@@ -98,7 +87,7 @@ test('nothing on file', async ({ app }) => {
     safetyRatings: STUB_UNRATED,
   });
   await openReport(app);
-  await captureCards(app, 'empty');
+  await captureCards(app, 'empty', MODULE_KEYS);
   await captureSafetyScreen(app, 'empty');
 });
 
