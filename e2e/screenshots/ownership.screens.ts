@@ -1,5 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
-import { expect, SAMPLE_VINS, test } from '../support/test';
+import { SAMPLE_VINS, test } from '../support/test';
 import { captureCards, captureFullScreen, captureScreen } from './capture';
 
 const TAB_NAMES = ['Payment', 'Insurance', 'Maintenance', 'Warranty', 'Total cost'];

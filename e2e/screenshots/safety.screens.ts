@@ -4,7 +4,7 @@ import { STUB_UNRATED, STUB_VARIANT_RATINGS } from '../../dev/stubApi/safetyRati
 import { STUB_SECTIONS } from '../../dev/stubApi/sections';
 import type { SectionData } from '../../src/services/api/sectionTypes';
 import type { AppDriver } from '../support/AppDriver';
-import { expect, SAMPLE_VINS, test } from '../support/test';
+import { SAMPLE_VINS, test } from '../support/test';
 import { captureCards, captureFullScreen, captureScreen } from './capture';
 
 const SECTION_URL = /\/report\/\w+\/(fuelEconomy|recalls|complaints|investigations|safetyRatings)/;

@@ -37,8 +37,9 @@ export class AppDriver {
     const session: Session = await this.callApi('POST', '/auth/verify', { email, code });
     this.sessionToken = session.sessionToken;
     await this.callApi('PATCH', '/profile', { zip });
-    if (tier !== 'free')
+    if (tier !== 'free') {
       await this.callApi('PUT', '/dev/tier', { userId: session.profile.id, tier });
+    }
     for (const vin of searchedVins) await this.callApi('POST', '/search', { vin });
 
     // Metro's status page shares the preview's origin, and so its storage, without loading the app.
@@ -99,12 +100,10 @@ export class AppDriver {
   /** Scrolls the Report down until its virtualized list has rendered the card `moduleKey`. */
   async scrollToCard(moduleKey: string): Promise<Locator> {
     const card = this.page.getByTestId(`module-${moduleKey}`);
-    await expect(async () => {
-      if ((await card.count()) === 0) {
-        await this.page.getByTestId('report').evaluate(list => (list.scrollTop += 1200));
-      }
-      await card.scrollIntoViewIfNeeded({ timeout: 300 });
-    }).toPass({ intervals: [0] });
+    while ((await card.count()) === 0) {
+      await this.page.getByTestId('report').evaluate(list => (list.scrollTop += 600));
+    }
+    await card.scrollIntoViewIfNeeded();
     return card;
   }
 }

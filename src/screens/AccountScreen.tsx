@@ -19,11 +19,16 @@ import { useOpenLegalPage } from '../hooks/useOpenLegalPage';
 import { useProfile } from '../hooks/useProfile';
 import { useSavedReports } from '../hooks/useSavedReports';
 import type { TabScreenProps } from '../navigation/routes';
-import { formatCount } from '../utils/format';
+import type { SavedReport } from '../services/api/generated/schema';
+import { joinDetails } from '../utils/format';
 import { formatLocation } from '../utils/profile';
 
-function formatSavedCount(savedCount: number): string {
-  return savedCount === 0 ? 'None yet' : formatCount(savedCount, 'vehicle');
+const NAMED_REPORT_COUNT = 2;
+
+function describeSavedReports(savedReports: SavedReport[]): string {
+  const labels = savedReports.slice(0, NAMED_REPORT_COUNT).map(report => report.label);
+  const otherCount = savedReports.length - labels.length;
+  return joinDetails([...labels, otherCount > 0 && `${otherCount} more`]) || 'None yet';
 }
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
@@ -49,7 +54,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
             icon={Bookmark}
             tone="chartViolet"
             title="Saved vehicles"
-            subtitle={savedReports && formatSavedCount(savedReports.length)}
+            subtitle={savedReports && describeSavedReports(savedReports)}
             onPress={() => navigation.navigate('Saved')}
           />
         </ListCard>
