@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { API_URL } from '../support/addresses';
 import { expect, SAMPLE_VINS, test } from '../support/test';
 import { captureFullScreen, captureScreen } from './capture';
@@ -30,6 +31,17 @@ test('Home without searches', async ({ app, page }) => {
 
   await app.getButton('Where is my VIN?').click();
   await captureScreen(page, 'home-vin-help');
+});
+
+test('Home while recent searches load, and after they fail', async ({ app, page }) => {
+  const heldRoutes: Route[] = [];
+  await page.route(`${API_URL}/searches`, route => heldRoutes.push(route));
+  await app.signIn();
+  await captureScreen(page, 'home-loading');
+
+  for (const route of heldRoutes) await route.abort();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureFullScreen(page, 'home-error');
 });
 
 test('Home, Report and Decode', async ({ app, page }) => {

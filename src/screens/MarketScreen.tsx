@@ -64,10 +64,10 @@ export function MarketScreen({ route }: StackScreenProps<'Market'>): ReactElemen
                 <>
                   <SectionHeading title="How it adds up" />
                   <ValueStepsTable vehicle={vehicle} market={market} />
-                  <MethodRow paragraphs={VALUE_METHOD} />
                 </>
               ),
             }),
+            method: <MethodRow paragraphs={VALUE_METHOD} />,
           }}
         />
       )}

@@ -18,9 +18,14 @@ export const POWERTRAIN_NAMES: Record<Powertrain, string> = {
   other: 'Alternative fuel',
 };
 
+/** "Honda Accord", but "Mazda3" rather than "Mazda Mazda3". */
+export function formatMakeAndModel({ displayMake, displayModel }: Vehicle): string {
+  return displayModel.startsWith(displayMake) ? displayModel : `${displayMake} ${displayModel}`;
+}
+
 /** "2019 Honda Accord" */
-export function formatVehicleName({ year, displayMake, displayModel }: Vehicle): string {
-  return `${year} ${displayMake} ${displayModel}`;
+export function formatVehicleName(vehicle: Vehicle): string {
+  return `${vehicle.year} ${formatMakeAndModel(vehicle)}`;
 }
 
 /** "Marysville, Ohio" or "Hofu, Japan". Null when the plant is not reported. */

@@ -1,6 +1,7 @@
 import type { Vehicle } from '../decoder/vehicleSchema.ts';
 
-/** Returns display text such as "2019 Honda Accord". */
+/** Returns display text such as "2019 Honda Accord" or "2017 Mazda3". */
 export function formatVehicleLabel({ year, displayMake, displayModel }: Vehicle): string {
-  return `${year} ${displayMake} ${displayModel}`;
+  const names = displayModel.startsWith(displayMake) ? [displayModel] : [displayMake, displayModel];
+  return [year, ...names].join(' ');
 }

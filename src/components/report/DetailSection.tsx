@@ -1,7 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useSections } from '../../hooks/useSections';
 import type { SectionData, SectionName } from '../../services/api/sectionTypes';
 import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { Row } from '../Row';
 import { Text } from '../Text';
 import { SectionContent } from './SectionContent';
 import { SectionPlaceholder } from './SectionPlaceholder';
@@ -29,9 +33,13 @@ export function DetailSection<Name extends SectionName>({
       hasOwnSource={hasOwnSource}
       renderPlaceholder={state => (
         <Card>
-          <Text role="heading" preset="cardTitle">
-            {title}
-          </Text>
+          <Row>
+            {state.status === 'unavailable' && <IconTile icon={SearchX} tone="neutral" />}
+            {state.status === 'error' && <IconTile icon={CircleAlert} tone="error" />}
+            <Text fill role="heading" preset="cardTitle">
+              {title}
+            </Text>
+          </Row>
           <SectionPlaceholder state={state} />
         </Card>
       )}

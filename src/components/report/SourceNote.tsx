@@ -12,6 +12,12 @@ interface SourceNoteProps {
   outdatedParameters?: SectionParameters | null;
 }
 
+function selectOldestPerSource(credits: SourceCredit[]): SourceCredit[] {
+  return credits.filter(
+    credit => !credits.some(other => other.source === credit.source && other.asOf < credit.asOf),
+  );
+}
+
 function describeCredit({ source, asOf }: SourceCredit): string {
   return `${source} · ${formatDate(asOf).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
@@ -26,7 +32,7 @@ function describeParameters({ zip, mileage, isMileageAssumed }: SectionParameter
 
 /** Names the source and date of the content above it. */
 export function SourceNote({ credits, outdatedParameters }: SourceNoteProps): ReactElement | null {
-  const lines = new Set(credits.map(describeCredit));
+  const lines = new Set(selectOldestPerSource(credits).map(describeCredit));
   if (lines.size === 0) return null;
 
   return (

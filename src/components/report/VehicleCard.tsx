@@ -7,6 +7,7 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useVehicleImage } from '../../hooks/useVehicleImage';
 import type { Vehicle } from '../../services/api/generated/schema';
 import { joinDetails } from '../../utils/format';
+import { formatMakeAndModel } from '../../utils/vehicleNames';
 import { cardSurface } from '../Card';
 import { Column } from '../Column';
 import { Text } from '../Text';
@@ -38,7 +39,7 @@ export function VehicleCard({ vehicle }: VehicleCardProps): ReactElement {
           {joinDetails([vehicle.year, vehicle.displayTrim])}
         </Text>
         <Text role="heading" preset="sectionTitle" style={styles.name}>
-          {vehicle.displayMake} {vehicle.displayModel}
+          {formatMakeAndModel(vehicle)}
         </Text>
         <Text preset="caption" color="foregroundMuted">
           {joinDetails([vehicle.engine, vehicle.drivetrain, vehicle.bodyStyle])}

@@ -18,7 +18,7 @@ function ComplaintsCard({ vehicle, complaints }: ModuleCardProps<'complaints'>):
     <>
       <Figure
         value={formatInteger(totalCount)}
-        suffix={`from ${formatComplaintPeriod(complaints)}`}
+        suffix={`filed ${formatComplaintPeriod(complaints)}`}
       />
       {modelYears.length > 1 && (
         <Column gap={6}>
