@@ -17,7 +17,7 @@ export interface VinDecoder {
 }
 
 const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
-const MAX_CACHED_DESCRIPTORS = 20_000;
+const MAX_CACHED_DESCRIPTORS = 8000;
 
 export function createVinDecoder(catalog: Database, getNow = (): Date => new Date()): VinDecoder {
   const queries = createVpicQueries(catalog);

@@ -27,7 +27,7 @@ export interface ModelResolver {
   resolveVehicle(vehicle: Vehicle): ResolvedVehicle;
 }
 
-const MAX_CACHED_VEHICLES = 10_000;
+const MAX_CACHED_VEHICLES = 3000;
 const MATCHED_FIELDS = [
   'year',
   'make',
